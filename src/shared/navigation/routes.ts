@@ -1,0 +1,57 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  JobsTab: undefined;
+  MyJobsTab: undefined;
+  BuildingsTab: undefined;
+  MyTableTab: undefined;
+  ApprovalsTab: undefined;
+  NoticesTab: undefined;
+  MoreTab: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Home: NavigatorScreenParams<TabParamList> | undefined;
+
+  Profile: undefined;
+  ChangePassword: undefined;
+  CompanySettings: undefined;
+  Uploads: undefined;
+  Notices: undefined;
+
+  Users: undefined;
+  UserForm: { userId?: string } | undefined;
+  Departments: undefined;
+
+  Buildings: undefined;
+  MyTable: undefined;
+  BuildingDetail: { buildingId: string };
+  BuildingForm: { buildingId?: string } | undefined;
+
+  Templates: undefined;
+  TemplateForm: { templateId?: string } | undefined;
+
+  JobDetail: { jobId: string };
+  JobForm: { jobId?: string; buildingId?: string } | undefined;
+
+  Checklist: { visitId: string };
+  VisitAttachments: { visitId: string };
+  Act: { visitId: string };
+  Signature: { visitId: string };
+
+  ActReview: { visitId: string };
+
+  PhotoGallery: { remoteKeys: string[]; initialIndex: number };
+  PdfDocument: { remoteKey: string; title: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
