@@ -1,0 +1,127 @@
+from collections.abc import Sequence
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, StringConstraints
+
+from plantroom import limits
+from plantroom.acts.schemas import ActSummary, ClientActSummary, ConflictReason
+from plantroom.core.schemas import OMITTED, LongText, RequestModel, ResponseModel, UpdateModel
+from plantroom.media.schemas import UNIQUE_PHOTO_KEYS, PhotoInput, PhotoRead
+from plantroom.visits.schemas import VisitRead
+
+
+class JobType(StrEnum):
+    JOB = "job"
+    REQUEST = "request"
+
+
+class Season(StrEnum):
+    SPRING = "spring"
+    SUMMER = "summer"
+    AUTUMN = "autumn"
+    WINTER = "winter"
+
+
+class JobStatus(StrEnum):
+    """No job stays `rejected`: a rejection returns it to `inProgress` in the same transaction."""
+
+    DRAFT = "draft"
+    QUOTED = "quoted"
+    SCHEDULED = "scheduled"
+    IN_PROGRESS = "inProgress"
+    SUBMITTED = "submitted"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    CANCELLED = "cancelled"
+
+
+class JobEventKind(StrEnum):
+    CREATED = "created"
+    EDITED = "edited"
+    PHOTOS_ADDED = "photosAdded"
+    STARTED = "started"
+    SUBMITTED = "submitted"
+    CONFLICT = "conflict"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    DISMISSED = "dismissed"
+    CANCELLED = "cancelled"
+
+
+Title = Annotated[str, StringConstraints(min_length=1, max_length=limits.MAX_TITLE_LENGTH)]
+
+
+class JobCreate(RequestModel):
+    """A `season` without a `deadline` sets the deadline to the season's last day."""
+
+    building_id: UUID
+    type: JobType = JobType.JOB
+    title: Title
+    description: LongText = ""
+    assignee_id: UUID | None = None
+    agreed_time: AwareDatetime | None = None
+    season: Season | None = None
+    deadline: date | None = None
+    checklist_template_id: UUID | None = None
+
+
+class JobUpdate(UpdateModel):
+    """A new `season` without a `deadline` sets the deadline to the season's last day."""
+
+    building_id: UUID = OMITTED
+    type: JobType = OMITTED
+    title: Title = OMITTED
+    description: LongText = OMITTED
+    assignee_id: UUID | None = OMITTED
+    agreed_time: AwareDatetime | None = OMITTED
+    season: Season | None = OMITTED
+    deadline: date | None = OMITTED
+    checklist_template_id: UUID | None = OMITTED
+
+
+class JobPhotosCreate(RequestModel):
+    photos: Annotated[
+        list[PhotoInput], Field(min_length=1, max_length=limits.MAX_JOB_PHOTOS), UNIQUE_PHOTO_KEYS
+    ]
+
+
+class ClientJobRead(ResponseModel):
+    id: UUID
+    number: int
+    building_id: UUID
+    type: JobType
+    title: str
+    description: str
+    assignee_id: UUID | None
+    agreed_time: datetime | None
+    season: Season | None
+    deadline: date | None
+    status: JobStatus
+    photos: list[PhotoRead]
+    acts: Sequence[ClientActSummary] = Field(description="Approved acts, oldest first.")
+    created_at: datetime
+    updated_at: datetime
+    window_time: datetime | None = Field(
+        description="Null while the job is open or has an undecided act."
+    )
+
+
+class JobRead(ClientJobRead):
+    acts: Sequence[ActSummary] = Field(description="Every act, oldest first.")
+    checklist_template_id: UUID | None
+    building_locked: bool = Field(description="True once the job has been quoted or assigned.")
+    conflict: bool
+    conflict_reason: ConflictReason | None
+    rework_visit: VisitRead | None = Field(description="The rejected visit, during its rework.")
+    version: int
+
+
+class VisitReceipt(ResponseModel):
+    """The acknowledgement of a stored visit."""
+
+    visit_id: UUID
+    act: ActSummary
+    job: JobRead | None = Field(description="Null when the sender can no longer see the job.")

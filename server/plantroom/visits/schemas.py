@@ -1,0 +1,120 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
+
+from plantroom import limits
+from plantroom.acts.schemas import ActInput, ActRead, ClientActRead
+from plantroom.buildings.schemas import EquipmentKind
+from plantroom.core.schemas import (
+    DecimalString,
+    ItemText,
+    Name,
+    OptionalSerial,
+    OptionalUnit,
+    Quantity,
+    Reading,
+    RequestModel,
+    ResponseModel,
+    Unit,
+    create_field_error,
+    require_unique,
+)
+from plantroom.errors import FieldErrorCode
+from plantroom.media.schemas import UNIQUE_PHOTO_KEYS, PhotoInput, PhotoRead
+
+
+class AnswerResult(StrEnum):
+    OK = "ok"
+    FAULT = "fault"
+    NOT_APPLICABLE = "na"
+
+
+class AnswerInput(RequestModel):
+    """A result, with the item and equipment as they were when the visit started."""
+
+    item_id: UUID
+    equipment_id: UUID | None = None
+    equipment_kind: EquipmentKind
+    equipment_label: Name | None = None
+    equipment_serial: OptionalSerial = None
+    text: ItemText
+    needs_reading: bool
+    unit: OptionalUnit = None
+    result: AnswerResult
+    reading: Reading | None = Field(default=None, validate_default=True)
+    comment: str = Field(default="", max_length=limits.MAX_COMMENT_LENGTH)
+
+    @field_validator("reading")
+    @classmethod
+    def validate_reading(cls, reading: Decimal | None, info: ValidationInfo) -> Decimal | None:
+        if not info.data.get("needs_reading"):
+            return None
+        if reading is None:
+            raise create_field_error(FieldErrorCode.REQUIRED, "needsReading requires a reading")
+        return reading
+
+
+class MaterialInput(RequestModel):
+    name: Name
+    quantity: Quantity
+    unit: Unit
+
+
+class VisitCreate(RequestModel):
+    id: UUID
+    job_id: UUID
+    started_at: AwareDatetime
+    closed_at: AwareDatetime
+    answers: list[AnswerInput] = Field(max_length=limits.MAX_VISIT_ANSWERS)
+    materials: list[MaterialInput] = Field(max_length=limits.MAX_VISIT_MATERIALS)
+    photos: Annotated[
+        list[PhotoInput], Field(max_length=limits.MAX_VISIT_PHOTOS), UNIQUE_PHOTO_KEYS
+    ]
+    act: ActInput
+
+    @field_validator("answers")
+    @classmethod
+    def validate_answer_keys(cls, answers: list[AnswerInput]) -> list[AnswerInput]:
+        keys = ((answer.item_id, answer.equipment_id) for answer in answers)
+        require_unique(keys, name="(itemId, equipmentId)")
+        return answers
+
+
+class AnswerRead(ResponseModel):
+    item_id: UUID
+    equipment_id: UUID | None
+    equipment_kind: EquipmentKind
+    equipment_label: str | None
+    equipment_serial: str | None
+    text: str
+    needs_reading: bool
+    unit: str | None
+    result: AnswerResult
+    reading: DecimalString | None
+    comment: str
+
+
+class MaterialRead(ResponseModel):
+    name: str
+    quantity: DecimalString
+    unit: str
+
+
+class ClientVisitRead(ResponseModel):
+    id: UUID
+    job_id: UUID
+    technician_id: UUID
+    started_at: datetime
+    closed_at: datetime
+    answers: list[AnswerRead]
+    materials: list[MaterialRead]
+    photos: list[PhotoRead]
+    act: ClientActRead
+
+
+class VisitRead(ClientVisitRead):
+    act: ActRead
