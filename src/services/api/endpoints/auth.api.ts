@@ -1,0 +1,25 @@
+import { readData, type ApiClient } from '../client';
+import type { AuthTokens } from '../types';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export function logIn(api: ApiClient, body: Credentials): Promise<AuthTokens> {
+  return readData(api.POST('/auth/login', { body }));
+}
+
+export function refreshTokens(
+  api: ApiClient,
+  refreshToken: string,
+): Promise<AuthTokens> {
+  return readData(api.POST('/auth/refresh', { body: { refreshToken } }));
+}
+
+export async function logOut(
+  api: ApiClient,
+  refreshToken: string,
+): Promise<void> {
+  await readData(api.POST('/auth/logout', { body: { refreshToken } }));
+}

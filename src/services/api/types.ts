@@ -1,0 +1,23 @@
+import type { components } from './generated/schema';
+
+export type Schemas = components['schemas'];
+
+export type AuthTokens = Schemas['AuthTokens'];
+export type Role = AuthTokens['role'];
+export type SyncPage = Schemas['SyncPage'];
+
+export type Company = Schemas['CompanyRead'];
+export type Department = Schemas['DepartmentRead'];
+export type Template = Schemas['TemplateRead'];
+export type Notice = Schemas['NoticeRead'];
+
+// Property managers receive these without the internal fields.
+export type User = Schemas['ClientUserRead'] & Partial<Schemas['UserRead']>;
+export type Building = Schemas['ClientBuildingRead'] &
+  Partial<Schemas['BuildingRead']>;
+export type Job = Schemas['ClientJobRead'] & Partial<Schemas['JobRead']>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

@@ -1,0 +1,50 @@
+import type { Building, Job } from '../api/types';
+
+export interface DraftPhoto {
+  remoteKey: string;
+  takenAt: string;
+}
+
+export interface DraftMaterial {
+  id: string;
+  name: string;
+  quantity: string;
+  unit: string;
+}
+
+/** One checklist row, with its own copy of the item and the equipment. */
+export interface DraftAnswer {
+  itemId: string;
+  equipmentId: string | null;
+  equipmentKind: Building['equipment'][number]['kind'];
+  equipmentLabel: string | null;
+  equipmentSerial: string | null;
+  text: string;
+  needsReading: boolean;
+  unit: string | null;
+  result: 'ok' | 'fault' | 'na' | null;
+  /** As typed, so that an unfinished number stays editable. */
+  readingText: string;
+  comment: string;
+}
+
+/** A visit on the phone. It is closed once the outbox has an item with its ID. */
+export interface VisitDraft {
+  id: string;
+  job: Job;
+  building: Building;
+  startedAt: string;
+  answers: DraftAnswer[];
+  materials: DraftMaterial[];
+  photos: DraftPhoto[];
+  workSummary: string;
+  clientRemarks: string;
+  signerName: string;
+  signature: { png: string; signedAt: string } | null;
+  pdfRemoteKey: string | null;
+}
+
+export function getDraftMediaKeys(draft: VisitDraft): string[] {
+  const photoKeys = draft.photos.map(photo => photo.remoteKey);
+  return draft.pdfRemoteKey ? [...photoKeys, draft.pdfRemoteKey] : photoKeys;
+}
