@@ -1,0 +1,15 @@
+import type { PushPayload } from '@/services/device/types';
+import type { PhoneSetting } from './phoneSettings';
+
+/** What the dev controls and the end-to-end tests can do to the phone. */
+export interface PreviewControls {
+  changeSetting(setting: PhoneSetting, isOn: boolean): void;
+  deliverPush(payload: PushPayload): void;
+  getScheduledIds(): Promise<string[]>;
+}
+
+declare global {
+  interface Window {
+    previewControls: PreviewControls;
+  }
+}
