@@ -11,6 +11,10 @@ module.exports = api => {
     ],
     plugins: [
       ['module-resolver', { alias: { '@': './src' }, cwd: __dirname }],
+      [
+        'transform-inline-environment-variables',
+        { include: ['PLANTROOM_API_URL'] },
+      ],
       // The worklets plugin must be the last one.
       'react-native-worklets/plugin',
     ],
