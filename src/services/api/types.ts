@@ -15,7 +15,14 @@ export type Notice = Schemas['NoticeRead'];
 export type User = Schemas['ClientUserRead'] & Partial<Schemas['UserRead']>;
 export type Building = Schemas['ClientBuildingRead'] &
   Partial<Schemas['BuildingRead']>;
-export type Job = Schemas['ClientJobRead'] & Partial<Schemas['JobRead']>;
+export type ActSummary = Schemas['ClientActSummary'] &
+  Partial<Schemas['ActSummary']>;
+export type Act = Schemas['ClientActRead'] & Partial<Schemas['ActRead']>;
+export type Visit = Omit<Schemas['VisitRead'], 'act'> & { act: Act };
+export type Job = Omit<
+  Schemas['ClientJobRead'] & Partial<Schemas['JobRead']>,
+  'acts'
+> & { acts: ActSummary[] };
 
 export interface Page<Item> {
   items: Item[];

@@ -24,7 +24,6 @@ type Outcome = { data: unknown } | { refusal: ApiError };
 
 interface OutboxOptions extends SendDependencies {
   clock: Clock;
-  getEpoch(): string | null;
   /** Updates the cache. It never rejects. */
   syncCache(): Promise<void>;
 }
@@ -102,6 +101,7 @@ export class Outbox {
   /** Requeues retained items that a server restore may have lost, and expires the rest. */
   async reconcileSentItems(epoch: string): Promise<void> {
     const { store, clock } = this.options;
+    await store.setEpoch(epoch);
     for (const { id, recordId, delivery } of this.items.getValue()) {
       if (delivery && delivery.epoch !== epoch) {
         await store.update(id, {
@@ -181,7 +181,7 @@ export class Outbox {
   /** Throws when the item needs another attempt. */
   private async attemptItem(item: OutboxItem): Promise<void> {
     // Read before sending: a restore during the request must cause a resend.
-    const epoch = this.options.getEpoch();
+    const { epoch } = this.options.store;
     this.sendingIds.setValue([...this.sendingIds.getValue(), item.id]);
     try {
       const data = await this.semaphore.runExclusive(() =>

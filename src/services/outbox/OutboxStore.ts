@@ -4,21 +4,32 @@ import type { UserStorage } from '../storage/UserStorage';
 import type { OutboxItem } from './types';
 
 const OUTBOX_PREFIX = 'outbox/';
+const EPOCH_KEY = 'outboxEpoch';
 
 /** The outbox's items in order. Memory changes only after storage has. */
 export class OutboxStore {
   readonly items = new Observable<readonly OutboxItem[]>([]);
+  /** The last database epoch seen. Unlike the cache, it outlives a sign-out. */
+  epoch: string | null = null;
   private readonly mutex = new Mutex();
 
   constructor(private readonly storage: UserStorage) {}
 
   async load(): Promise<void> {
+    this.epoch = (await this.storage.read<string>(EPOCH_KEY)) ?? null;
     const items = await this.storage.readByPrefix<OutboxItem>(OUTBOX_PREFIX);
     this.items.setValue(
       [...items.values()].sort(
         (first, second) => first.sequence - second.sequence,
       ),
     );
+  }
+
+  async setEpoch(epoch: string): Promise<void> {
+    if (epoch !== this.epoch) {
+      await this.storage.write({ [EPOCH_KEY]: epoch });
+      this.epoch = epoch;
+    }
   }
 
   getItem(id: string): OutboxItem | undefined {

@@ -24,7 +24,6 @@ export type CachedRecord<Name extends CollectionName> =
 
 export interface SyncPosition {
   cursor: string;
-  epoch: string;
   syncedAt: string;
 }
 

@@ -101,8 +101,8 @@ export class SyncEngine {
 
   private async storePage(page: SyncPage): Promise<void> {
     const { cache, clock } = this.options;
-    const { cursor, epoch } = page;
-    const position = { cursor, epoch, syncedAt: clock.getNow().toISOString() };
+    const { cursor } = page;
+    const position = { cursor, syncedAt: clock.getNow().toISOString() };
     const partialSnapshot = page.reset ? {} : this.fullDownload?.snapshot;
     if (!partialSnapshot) {
       await cache.update(

@@ -84,7 +84,6 @@ export class Workspace {
       media: this.media,
       sendWrite: createWriteSender(apiUrl, transport),
       clock,
-      getEpoch: () => this.cache.position?.epoch ?? null,
       syncCache: () => this.sync.run(),
     });
   }

@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+import { updateChunks } from '@/services/sync/chunks';
+
+const idArbitrary = fc.integer({ min: 0, max: 40 }).map(String);
+const updateArbitrary = fc.record({
+  changed: fc.uniqueArray(
+    fc.record({
+      id: idArbitrary,
+      text: fc.nat(30_000).map(length => 'x'.repeat(length)),
+    }),
+    { selector: record => record.id },
+  ),
+  removedIds: fc.array(idArbitrary),
+});
+
+it('holds the same records as a map after any updates', () => {
+  const property = fc.property(fc.array(updateArbitrary), updates => {
+    const expected = new Map();
+    let chunks = [];
+    for (const { changed, removedIds } of updates) {
+      changed.forEach(record => expected.set(record.id, record));
+      removedIds.forEach(id => expected.delete(id));
+      chunks = updateChunks(chunks, changed, new Set(removedIds));
+    }
+
+    expect(chunks.flat()).toHaveLength(expected.size);
+    expect(
+      chunks.flat().every(record => expected.get(record.id) === record),
+    ).toBe(true);
+  });
+
+  fc.assert(property, { seed: 1 });
+});

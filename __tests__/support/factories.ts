@@ -1,0 +1,169 @@
+import { randomUUID } from 'crypto';
+
+const CREATED_AT = '2027-01-04T08:00:00Z';
+
+export const COMPANY = {
+  id: 'c0000000-0000-4000-8000-000000000001',
+  name: 'Northside Property Care',
+  timeZone: 'Europe/Tallinn',
+  currency: 'EUR',
+  language: 'en',
+  createdAt: CREATED_AT,
+  version: 1,
+};
+
+export function buildUser(overrides = {}) {
+  return {
+    id: randomUUID(),
+    fullName: 'Marta Kask',
+    email: 'marta@example.com',
+    role: 'technician',
+    departmentId: null,
+    active: true,
+    version: 1,
+    ...overrides,
+  };
+}
+
+export function buildEquipment(overrides = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'waterMeter',
+    label: 'Cold water meter',
+    serial: '30551962',
+    lastCheck: null,
+    lastReadings: {},
+    ...overrides,
+  };
+}
+
+export function buildBuilding(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Birch Residences',
+    address: '31 Mill Road',
+    notes: '',
+    archived: false,
+    equipment: [],
+    managerUserIds: [],
+    technicianUserIds: [],
+    version: 1,
+    ...overrides,
+  };
+}
+
+export function buildTemplateItem(overrides = {}) {
+  return {
+    id: randomUUID(),
+    equipmentKind: 'waterMeter',
+    text: 'Seals intact',
+    needsReading: false,
+    unit: null,
+    ...overrides,
+  };
+}
+
+export function buildTemplate(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Water meter',
+    items: [buildTemplateItem()],
+    version: 1,
+    ...overrides,
+  };
+}
+
+export function buildJob(overrides = {}) {
+  return {
+    id: randomUUID(),
+    number: 1042,
+    buildingId: randomUUID(),
+    type: 'job',
+    title: 'Heating unit inspection',
+    description: '',
+    assigneeId: null,
+    agreedTime: null,
+    season: null,
+    deadline: null,
+    status: 'scheduled',
+    photos: [],
+    acts: [],
+    checklistTemplateId: null,
+    buildingLocked: false,
+    conflict: false,
+    conflictReason: null,
+    reworkVisit: null,
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    windowTime: null,
+    version: 1,
+    ...overrides,
+  };
+}
+
+export function buildActSummary(overrides = {}) {
+  return {
+    id: randomUUID(),
+    number: '1042-7F3A',
+    visitId: randomUUID(),
+    status: 'submitted',
+    technicianId: randomUUID(),
+    signerName: 'Anna Berg',
+    startedAt: '2027-01-04T08:34:00Z',
+    closedAt: '2027-01-04T09:20:00Z',
+    receivedAt: '2027-01-04T09:21:00Z',
+    pdfRemoteKey: `${randomUUID()}.pdf`,
+    faultCount: 0,
+    materialCount: 0,
+    photoCount: 0,
+    decidedAt: null,
+    approverId: null,
+    rejectReason: null,
+    conflictReason: null,
+    ...overrides,
+  };
+}
+
+export function buildNotice(overrides = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'newJob',
+    refId: randomUUID(),
+    jobId: null,
+    jobNumber: 1042,
+    jobTitle: 'Heating unit inspection',
+    buildingName: 'Birch Residences',
+    visitId: null,
+    actorName: 'Nora Pärn',
+    reason: null,
+    read: false,
+    createdAt: CREATED_AT,
+    windowTime: null,
+    ...overrides,
+  };
+}
+
+export function buildTokens(user, overrides = {}) {
+  return {
+    accessToken: `access-${randomUUID()}`,
+    refreshToken: `refresh-${randomUUID()}`,
+    userId: user.id,
+    companyId: COMPANY.id,
+    role: user.role,
+    departmentId: user.departmentId,
+    ...overrides,
+  };
+}
+
+export function buildSyncPage(overrides = {}) {
+  return {
+    cursor: randomUUID(),
+    hasMore: false,
+    reset: false,
+    epoch: 'first-epoch',
+    windowStart: '2000-01-01T00:00:00Z',
+    changes: {},
+    removedIds: {},
+    ...overrides,
+  };
+}
