@@ -1,41 +1,14 @@
-import type {
-  DeviceServices,
-  PushMessage,
-  PushPayload,
-} from '@/services/device/types';
+import type { PushMessage, PushPayload } from '@/services/device/types';
 import {
   createFakeDateTimePicker,
   FakePdfView,
   FakeSignaturePad,
 } from './fakeComponents';
-import { FakeFileStore } from './FakeFileStore';
-
-function createFakeStorage() {
-  const entries = new Map<string, string>();
-  return {
-    entries,
-    getAllKeys: async () => [...entries.keys()],
-    getMany: async (keys: string[]) =>
-      Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
-    setMany: async (values: Record<string, string>) =>
-      Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
-    removeMany: async (keys: string[]) =>
-      keys.forEach(key => entries.delete(key)),
-  };
-}
-
-function createFakeTokenStore() {
-  let storedValue: string | null = null;
-  return {
-    read: async () => storedValue,
-    async write(value: string) {
-      storedValue = value;
-    },
-    async clear() {
-      storedValue = null;
-    },
-  };
-}
+import {
+  createMemoryFileStore,
+  createMemoryStorage,
+  createMemoryTokenStore,
+} from './memoryStores';
 
 function createFakeConnectivity() {
   const listeners = new Set<(isConnected: boolean) => void>();
@@ -78,21 +51,18 @@ function createFakePush() {
 
 /** In-memory DeviceServices. Members without state are Jest mock functions. */
 export function createFakeDevice() {
-  const files = new FakeFileStore();
   /** Set `pickedDate` to the value that the date picker should confirm. */
   const datePicker: { pickedDate: Date | null } = { pickedDate: null };
 
-  const services = {
-    storage: createFakeStorage(),
-    tokenStore: createFakeTokenStore(),
-    files,
+  return {
+    storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+    files: createMemoryFileStore(),
     images: {
-      pickPhotos: jest
-        .fn()
-        .mockResolvedValue({
-          status: 'picked',
-          files: [files.createTemporaryFile('photo')],
-        }),
+      pickPhotos: jest.fn().mockResolvedValue({
+        status: 'picked',
+        files: [{ uri: 'picked-photo' }],
+      }),
       resizeToJpeg: jest.fn(async (uri: string) => ({ uri })),
       createThumbnailDataUri: jest
         .fn()
@@ -100,9 +70,7 @@ export function createFakeDevice() {
     },
     documents: { pickSpreadsheet: jest.fn().mockResolvedValue(null) },
     pdf: {
-      renderPdf: jest.fn(async (html: string) =>
-        files.createTemporaryFile(`%PDF ${html}`),
-      ),
+      renderPdf: jest.fn(async (html: string) => ({ uri: `%PDF ${html}` })),
     },
     share: { shareFile: jest.fn().mockResolvedValue(undefined) },
     permissions: {
@@ -120,9 +88,8 @@ export function createFakeDevice() {
     DateTimePicker: createFakeDateTimePicker(() => datePicker.pickedDate),
     SignaturePad: FakeSignaturePad,
     PdfView: FakePdfView,
-  } satisfies DeviceServices;
-
-  return { ...services, datePicker };
+    datePicker,
+  };
 }
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import type {
@@ -22,7 +23,9 @@ export function FakeSignaturePad({
   );
 }
 
-/** Loads one page when the content starts with "%PDF", and fails otherwise. */
+export const CORRUPT_PDF_CONTENT = 'corrupt';
+
+/** Fails for `CORRUPT_PDF_CONTENT`, and loads one page for any other. */
 export function FakePdfView({
   base64,
   accessibilityLabel,
@@ -30,10 +33,10 @@ export function FakePdfView({
   onError,
 }: PdfViewProps) {
   useEffect(() => {
-    if (Buffer.from(base64, 'base64').toString().startsWith('%PDF')) {
+    if (Buffer.from(base64, 'base64').toString() !== CORRUPT_PDF_CONTENT) {
       onLoad(1);
     } else {
-      onError(new Error('content does not start with %PDF'));
+      onError(new Error('Invalid PDF structure'));
     }
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A real viewer reports once for each document.
   }, [base64]);
