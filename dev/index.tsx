@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { loadFonts } from './loadFonts';
 import { Shell } from './shell/Shell';
 
-const MIN_SHELL_WIDTH_PX = 860;
+const MIN_SHELL_WIDTH_PX = 920;
 
 async function startPreview(): Promise<void> {
   const container = document.getElementById('root');

@@ -3,15 +3,21 @@ import { createPortal } from 'react-dom';
 import type { PushMessage } from '@/services/device/types';
 import type { InMemoryPushService } from './InMemoryPushService';
 
+const DISPLAY_DURATION_MS = 10_000;
+
 interface NotificationBannerProps {
   push: InMemoryPushService;
 }
 
-/** Stays until it is tapped or dismissed: the preview has no notification centre. */
 export function NotificationBanner({ push }: NotificationBannerProps) {
   const [message, setMessage] = useState<PushMessage | null>(null);
 
   useEffect(() => push.onMessage(setMessage), [push]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
 
   if (message?.event !== 'delivered') {
     return null;

@@ -24,7 +24,7 @@
 
 .controls {
   display: grid;
-  width: 400px;
+  width: 440px;
   max-height: 100%;
   gap: 18px;
   overflow-y: auto;

@@ -18,8 +18,8 @@ declare global {
   }
 }
 
-/** Keeps an A4 page's small print legible when zoomed, at 11 MB a page. */
-const PAGE_WIDTH_PX = 1400;
+/** Twice a phone's width, for zooming, and at most 11 MB for an A4 page. */
+const PAGE_WIDTH_PX = Math.min(1400, 730 * window.devicePixelRatio);
 
 function postViewerMessage(message: PdfViewerMessage): void {
   const json = JSON.stringify(message);
