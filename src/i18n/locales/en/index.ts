@@ -1,0 +1,19 @@
+import auth from './auth.json';
+import common from './common.json';
+import device from './device.json';
+import errors from './errors.json';
+import media from './media.json';
+import more from './more.json';
+import workspace from './workspace.json';
+import writeActions from './writeActions.json';
+
+export const en = {
+  auth,
+  common,
+  device,
+  errors,
+  media,
+  more,
+  workspace,
+  writeActions,
+};
