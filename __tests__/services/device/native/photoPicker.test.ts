@@ -97,11 +97,9 @@ test('the error code "others" rejects with its message', async () => {
 });
 
 test('an asset that iOS failed to load rejects', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ ...asset, width: 0, height: 0, fileSize: 0 }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ ...asset, width: 0, height: 0, fileSize: 0 }],
+  });
 
   await expect(pickPhotos('gallery', 1)).rejects.toThrow('unreadable asset');
 });

@@ -11,16 +11,19 @@ interface NotificationEvents {
 }
 
 function toPushMessage({ type, detail }: Event): PushMessage | null {
-  const { id, title = '', body = '', data } = detail.notification ?? {};
-  const link = data?.link;
+  const { id, data } = detail.notification ?? {};
   const isRelevant = type === EventType.PRESS || type === EventType.DELIVERED;
-  if (!isRelevant || !id || typeof link !== 'string') {
+  if (!isRelevant || !id || !data?.link) {
     return null;
   }
   return {
     id,
     event: type === EventType.PRESS ? 'pressed' : 'delivered',
-    payload: { title, body, link },
+    payload: {
+      title: String(data.title),
+      body: String(data.body),
+      link: String(data.link),
+    },
   };
 }
 
