@@ -1,0 +1,53 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { SignInScreen } from '@/features/auth';
+import { ConfirmProvider } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+import { linking } from './linking';
+import { signedInScreens, Stack } from './stackScreens';
+
+function useNavigationTheme(): Theme {
+  const { colors, scheme } = useTheme();
+  return useMemo(
+    () => ({
+      dark: scheme === 'dark',
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.foreground,
+        border: colors.border,
+        notification: colors.badge,
+      },
+    }),
+    [colors, scheme],
+  );
+}
+
+export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <ConfirmProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isSignedIn ? (
+            signedInScreens
+          ) : (
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          )}
+        </Stack.Navigator>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
+import type { RootStackParamList } from '@/shared/navigation/routes';
+
+import { HomeTabs } from './HomeTabs';
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export const signedInScreens = (
+  <>
+    <Stack.Screen name="Home" component={HomeTabs} />
+    <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
+    <Stack.Screen name="PdfDocument" component={PdfDocumentScreen} />
+  </>
+);

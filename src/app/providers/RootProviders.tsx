@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { LocaleProvider } from '@/i18n';
+import { DeviceProvider } from '@/services/device/DeviceContext';
+import type { DeviceServices } from '@/services/device/types';
+import { SessionProvider } from '@/services/session/SessionProvider';
+import { ToastProvider } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+interface RootProvidersProps {
+  device: DeviceServices;
+  apiUrl: string;
+  children: ReactNode;
+}
+
+export function RootProviders({
+  device,
+  apiUrl,
+  children,
+}: RootProvidersProps) {
+  const { tw } = useTheme();
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceProvider device={device}>
+          <LocaleProvider phoneLocale={device.locale} storage={device.storage}>
+            <SessionProvider apiUrl={apiUrl}>
+              <ToastProvider>{children}</ToastProvider>
+            </SessionProvider>
+          </LocaleProvider>
+        </DeviceProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

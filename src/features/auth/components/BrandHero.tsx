@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Text } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+export function BrandHero() {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  return (
+    <View style={tw`items-center bg-header px-6 pb-11 pt-16`}>
+      <View
+        style={tw`h-20 w-20 items-center justify-center rounded-sheet bg-headerTile`}
+      >
+        <Icon name="pipe-valve" size={48} color="onHeader" />
+      </View>
+      <Text role="heading" variant="display" color="onHeader" style={tw`mt-4`}>
+        {t('common.appName')}
+      </Text>
+      <Text color="onHeaderMuted" style={tw`mt-0.5 text-center`}>
+        {t('auth.tagline')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { LanguageSegments } from './components/LanguageSegments';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,71 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+> {
+  /** Scrolls with the rows, and stays visible when there are none. */
+  header?: ReactElement | null;
+  /** An `EmptyState` or a `NoResultsState`. */
+  empty: ReactElement;
+}
+
+interface RefreshableListProps<Item>
+  extends
+    ListProps<Item>,
+    Pick<
+      FlashListProps<Item>,
+      'data' | 'onEndReached' | 'ListFooterComponent'
+    > {
+  onRefresh(): Promise<unknown>;
+}
+
+function RowGap() {
+  const { tw } = useTheme();
+  return <View style={tw`h-2.5`} />;
+}
+
+export function RefreshableList<Item>({
+  header,
+  empty,
+  onRefresh,
+  ...listProps
+}: RefreshableListProps<Item>) {
+  const { tw, colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      ListHeaderComponent={
+        header ? <View style={tw`gap-2.5 pb-2.5`}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      ItemSeparatorComponent={RowGap}
+      // The bottom padding lets the last row scroll clear of a floating button.
+      contentContainerStyle={tw`grow px-4 pb-20 pt-3`}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a row that is added at the top stays out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+export { CachedList } from './components/CachedList';
+export { CacheGate } from './components/CacheGate';
+export { DateTimeField } from './components/DateTimeField';
+export { PagedList } from './components/PagedList';
+export { QueuedPill } from './components/QueuedPill';
+export { StackScreen } from './components/StackScreen';
+export { TabScreen } from './components/TabScreen';
+export { QUANTITY_RULES, READING_RULES } from './constants/decimalRules';
+export { MANAGER_ROLES, type TabName, TABS_BY_ROLE } from './constants/roles';
+export { useIsManager } from './hooks/useIsManager';
+export { useRequest } from './hooks/useRequest';
+export { useSubmit } from './hooks/useSubmit';
+export { useUnreadNoticeCount } from './hooks/useUnreadNoticeCount';
+export { getErrorCodeMessage, getErrorMessage } from './utils/errorMessages';

@@ -1,0 +1,4 @@
+export * from './BrandHeader';
+export * from './ScreenBody';
+export * from './ScreenFrame';
+export * from './StackLayout';

@@ -1,0 +1,114 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionSheet, {
+  type ActionSheetRef,
+  ScrollView,
+} from 'react-native-actions-sheet';
+
+import { useTheme } from '@/theme';
+
+import { Text, TextButton } from '../ui';
+
+// The library reports the close before its native modal is dismissed, and iOS
+// cannot present a picker or another modal until then.
+const MODAL_DISMISS_DELAY_MS = 60;
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Fires once the sheet has left the screen, whatever closed it. */
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  hasBackButton?: boolean;
+  /** Set it to false when `children` scroll by themselves. */
+  isScrollable?: boolean;
+  /** Set it to false to ignore swipes and backdrop taps, which would lose input. */
+  isDismissible?: boolean;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  /** Mounted only while the sheet is visible. */
+  children?: ReactNode;
+}
+
+export function SheetFrame({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  hasBackButton = false,
+  isScrollable = true,
+  isDismissible = true,
+  footer,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { tw, colors } = useTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const onCloseRef = useRef(onClose);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.show();
+    } else if (sheetRef.current?.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [isOpen]);
+
+  const header = (
+    <View style={tw`gap-0.5 pt-3`}>
+      {hasBackButton && (
+        <View style={tw`mb-2 flex-row`}>
+          <TextButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={() => sheetRef.current?.hide()}
+          />
+        </View>
+      )}
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+    </View>
+  );
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      onClose={() =>
+        setTimeout(() => onCloseRef.current(), MODAL_DISMISS_DELAY_MS)
+      }
+      gestureEnabled={isScrollable && isDismissible}
+      closeOnTouchBackdrop={isDismissible}
+      headerAlwaysVisible
+      disableElevation
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
+      containerStyle={tw`rounded-t-sheet bg-surface`}
+      indicatorStyle={tw`mt-2 h-1 w-10 bg-border`}
+    >
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={tw`shrink`}
+          contentContainerStyle={tw`gap-3 px-4 pb-4`}
+        >
+          {header}
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={tw`shrink gap-3 px-4 pb-4`}>
+          {header}
+          {children}
+        </View>
+      )}
+      {footer ? <View style={tw`gap-2 px-4 pb-4`}>{footer}</View> : null}
+    </ActionSheet>
+  );
+}

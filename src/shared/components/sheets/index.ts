@@ -1,0 +1,5 @@
+export * from './ActionMenu';
+export * from './ConfirmProvider';
+export * from './SelectSheet';
+export * from './Sheet';
+export type { SheetProps } from './SheetFrame';

@@ -1,0 +1,5 @@
+export * from './useAnnouncement';
+export * from './useDisclosure';
+export * from './useFormat';
+export * from './useNow';
+export * from './useUnsavedChangesGuard';

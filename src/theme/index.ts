@@ -1,0 +1,7 @@
+export { type ColorName, type Colors, lightColors, type Tone } from './colors';
+export {
+  MAX_CHROME_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from './typography';
+export { type Theme, useTheme } from './useTheme';
