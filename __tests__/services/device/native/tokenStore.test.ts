@@ -57,7 +57,9 @@ test('read rejects while the keychain is locked and keeps the value', async () =
   await tokenStore.write('tokens');
   jest
     .spyOn(EncryptedStorage, 'getItem')
-    .mockRejectedValueOnce(new Error('errSecInteractionNotAllowed'));
+    .mockImplementationOnce(() =>
+      Promise.reject(new Error('errSecInteractionNotAllowed')),
+    );
 
   await expect(tokenStore.read()).rejects.toThrow(
     'errSecInteractionNotAllowed',
