@@ -33,6 +33,10 @@ export type RootStackParamList = {
   Templates: undefined;
   TemplateForm: { templateId?: string } | undefined;
 
+  JobList:
+    | { filter: 'open' | 'overdue' | 'noTime' | 'unassigned' | 'conflict' }
+    | { assigneeId: string }
+    | { buildingId: string };
   JobDetail: { jobId: string };
   JobForm: { jobId?: string; buildingId?: string } | undefined;
 

@@ -2,6 +2,7 @@ import auth from './auth.json';
 import common from './common.json';
 import device from './device.json';
 import errors from './errors.json';
+import jobs from './jobs.json';
 import media from './media.json';
 import more from './more.json';
 import workspace from './workspace.json';
@@ -12,6 +13,7 @@ export const en = {
   common,
   device,
   errors,
+  jobs,
   media,
   more,
   workspace,

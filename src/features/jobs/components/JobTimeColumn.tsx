@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Job } from '@/services/api/types';
+import { Text } from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
+import { useTheme } from '@/theme';
+
+interface JobTimeColumnProps {
+  job: Job;
+  hasDate: boolean;
+}
+
+export function JobTimeColumn({ job, hasDate }: JobTimeColumnProps) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { formatShortDate, formatTime } = useFormat();
+  const { agreedTime, deadline } = job;
+  return (
+    <View style={tw`min-w-13 max-w-[30%]`}>
+      {agreedTime && hasDate && (
+        <>
+          <Text variant="label">{formatShortDate(agreedTime)}</Text>
+          <Text variant="secondary">{formatTime(agreedTime)}</Text>
+        </>
+      )}
+      {agreedTime && !hasDate && (
+        <Text variant="label">{formatTime(agreedTime)}</Text>
+      )}
+      {!agreedTime && deadline && (
+        <>
+          <Text variant="label">{formatShortDate(deadline)}</Text>
+          <Text variant="secondary">{t('jobs.fields.deadline')}</Text>
+        </>
+      )}
+      {!agreedTime && !deadline && (
+        <Text variant="secondary">{t('jobs.noTime')}</Text>
+      )}
+    </View>
+  );
+}
