@@ -6,7 +6,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
 
 import { getErrorMessage, getFieldErrorMessage } from '../utils/errorMessages';
 
@@ -41,6 +41,12 @@ export function useRequest<Values extends FieldValues>(
   const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
+  const [errorCode, setErrorCode] = useState<ApiErrorCode | null>(null);
+
+  function clearError(): void {
+    setError(null);
+    setErrorCode(null);
+  }
 
   /** Resolves to null when `operation` fails or another is still running. */
   async function run<Result>(
@@ -51,7 +57,7 @@ export function useRequest<Values extends FieldValues>(
     }
     isRunningRef.current = true;
     setIsBusy(true);
-    setError(null);
+    clearError();
     try {
       return { data: await operation() };
     } catch (failure) {
@@ -61,6 +67,7 @@ export function useRequest<Values extends FieldValues>(
       const isShownAtFields =
         form && failure instanceof ApiError && showFieldErrors(form, failure);
       setError(isShownAtFields ? null : getErrorMessage(failure));
+      setErrorCode(failure instanceof ApiError ? failure.code : null);
       return null;
     } finally {
       isRunningRef.current = false;
@@ -68,5 +75,5 @@ export function useRequest<Values extends FieldValues>(
     }
   }
 
-  return { run, isBusy, error, clearError: () => setError(null) };
+  return { run, isBusy, error, errorCode, clearError };
 }
