@@ -51,6 +51,8 @@ module.exports = function createWebpackConfig({ isRelease = false } = {}) {
             'dev',
             ...UNTRANSPILED_PACKAGES.map(name => `node_modules/${name}/`),
           ].map(includedPath => path.join(ROOT_DIRECTORY, includedPath)),
+          // Their own dependencies are CommonJS, which Babel's ES imports would break.
+          exclude: /node_modules\/.+\/node_modules\//,
           loader: 'babel-loader',
           options: {
             cwd: ROOT_DIRECTORY,
