@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type TabName, TABS_BY_ROLE } from '@/features/workspace';
 import { useClaims } from '@/services/workspace/hooks';
-import { CountBadge, Icon, type IconName } from '@/shared/components';
+import { CountBadge, Icon, type IconName, Text } from '@/shared/components';
 import type { TabParamList } from '@/shared/navigation/routes';
 import { useTheme } from '@/theme';
 
@@ -59,7 +59,7 @@ function TabIcon({ name, isFocused, badgeCount }: TabIconProps) {
 
 export function HomeTabs() {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const { role } = useClaims();
   const badgeCounts = useTabBadgeCounts();
@@ -68,11 +68,18 @@ export function HomeTabs() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: tw`text-[11px] font-semibold leading-4`,
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="pill"
+            color={focused ? 'primary' : 'muted'}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={tw`-mx-1 text-[11px]`}
+          >
+            {children}
+          </Text>
+        ),
         tabBarItemStyle: tw`pt-0.5`,
         tabBarStyle: [
           tw`border-t`,

@@ -28,6 +28,8 @@ export function CountTile({ label, count, onPress }: CountTileProps) {
       <Text
         variant="secondary"
         color="onHeaderMuted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       >
         {label}
