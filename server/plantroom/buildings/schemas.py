@@ -56,9 +56,9 @@ class BuildingCreate(RequestModel):
     name: Name
     address: Address
     notes: LongText = ""
-    equipment: EquipmentList = []
-    manager_user_ids: UserIds = []
-    technician_user_ids: UserIds = []
+    equipment: EquipmentList = Field(default_factory=list)
+    manager_user_ids: UserIds = Field(default_factory=list)
+    technician_user_ids: UserIds = Field(default_factory=list)
 
 
 class BuildingUpdate(UpdateModel):

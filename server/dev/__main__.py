@@ -1,0 +1,41 @@
+"""The development entry point: `python -m dev`."""
+
+import shutil
+
+import typer
+import uvicorn
+
+from dev.databases import create_database_if_missing, drop_database
+from dev.settings import get_data_directory, load_dev_settings
+from plantroom.app import create_app
+from plantroom.cli import report_errors
+from plantroom.migrations.runner import migrate_database
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command()
+@report_errors()
+def prepare(seed: bool = True) -> None:
+    """Create the database in DATABASE_URL if it is missing, and migrate it."""
+    settings = load_dev_settings()
+    create_database_if_missing(settings.database_url)
+    migrate_database(settings.database_url)
+
+
+@cli.command()
+@report_errors()
+def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Run the API with development settings."""
+    uvicorn.run(create_app(load_dev_settings()), host=host, port=port, access_log=False)
+
+
+@cli.command()
+@report_errors()
+def drop() -> None:
+    """Remove the database in DATABASE_URL and its files."""
+    drop_database(load_dev_settings().database_url)
+    shutil.rmtree(get_data_directory(), ignore_errors=True)
+
+
+cli(prog_name="python -m dev")

@@ -1,0 +1,3 @@
+from plantroom.cli import cli
+
+cli(prog_name="python -m plantroom")

@@ -1,0 +1,60 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.auth.models import DeviceSession
+from plantroom.auth.tokens import AccessClaims
+from plantroom.core.tenancy import enter_company
+from plantroom.errors import ApiError, ErrorCode
+from plantroom.users.models import User
+from plantroom.users.schemas import Role
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The signed-in user. It is not a `User`, which would be stale once the lock is taken."""
+
+    id: UUID
+    company_id: UUID
+    session_id: UUID
+    role: Role
+    full_name: str
+    access_version: int
+
+    @property
+    def is_client(self) -> bool:
+        return self.role == Role.PROPERTY_MANAGER
+
+
+async def authenticate_actor(
+    session: AsyncSession, *, access_token: str, secret_key: SecretStr
+) -> Actor:
+    """Check the token against the user's row, and restrict `session` to the user's company."""
+    claims = AccessClaims.decode(access_token, secret_key)
+    if claims is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid or expired")
+
+    await enter_company(session, claims.company_id)
+    statement = (
+        select(User.full_name, User.access_version)
+        .join(DeviceSession)
+        .where(User.active, User.role == claims.role, DeviceSession.id == claims.session_id)
+    )
+    row = (await session.exec(statement)).first()
+    if row is None:
+        raise ApiError(
+            ErrorCode.UNAUTHENTICATED,
+            f"user {claims.user_id} is disabled, has another role or was signed out",
+        )
+    full_name, access_version = row
+    return Actor(
+        id=claims.user_id,
+        company_id=claims.company_id,
+        session_id=claims.session_id,
+        role=claims.role,
+        full_name=full_name,
+        access_version=access_version,
+    )

@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from fastapi import Request
+
+from plantroom.auth import service
+from plantroom.auth.schemas import AuthTokens, Credentials, PasswordChange, RefreshTokenBody
+from plantroom.core.routing import create_router
+from plantroom.core.schemas import Acknowledgement
+from plantroom.dependencies import (
+    AdminActor,
+    AnyActor,
+    AppSettings,
+    OwnerSession,
+    UnlockedWriteSession,
+)
+from plantroom.users.schemas import PasswordSet
+
+router = create_router("auth")
+
+
+@router.post("/auth/login")
+async def log_in(
+    request: Request, session: OwnerSession, settings: AppSettings, body: Credentials
+) -> AuthTokens:
+    address = request.client.host if request.client else "unknown"
+    return await service.log_in(
+        session, credentials=body, address=address, secret_key=settings.secret_key
+    )
+
+
+@router.post("/auth/refresh")
+async def refresh_tokens(
+    session: OwnerSession, settings: AppSettings, body: RefreshTokenBody
+) -> AuthTokens:
+    return await service.refresh_tokens(
+        session, refresh_token=body.refresh_token, secret_key=settings.secret_key
+    )
+
+
+@router.post("/auth/logout")
+async def log_out(
+    session: OwnerSession, settings: AppSettings, body: RefreshTokenBody
+) -> Acknowledgement:
+    await service.log_out(session, refresh_token=body.refresh_token, secret_key=settings.secret_key)
+    return Acknowledgement(ok=True)
+
+
+@router.post("/auth/password")
+async def change_password(
+    actor: AnyActor, session: UnlockedWriteSession, body: PasswordChange
+) -> Acknowledgement:
+    await service.change_password(session, actor=actor, body=body)
+    return Acknowledgement(ok=True)
+
+
+@router.post("/users/{id}/password")
+async def set_password(
+    actor: AdminActor, session: UnlockedWriteSession, id: UUID, body: PasswordSet
+) -> Acknowledgement:
+    await service.set_password(session, actor=actor, user_id=id, password=body.password)
+    return Acknowledgement(ok=True)

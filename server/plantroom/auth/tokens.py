@@ -1,0 +1,50 @@
+from datetime import timedelta
+from typing import ClassVar, Self
+from uuid import UUID
+
+import jwt
+from pydantic import BaseModel, SecretStr
+
+from plantroom.core.clock import get_current_time
+from plantroom.users.schemas import Role
+
+_ALGORITHM = "HS256"
+
+
+class Claims(BaseModel):
+    audience: ClassVar[str]
+    lifetime: ClassVar[timedelta]
+
+    user_id: UUID
+    company_id: UUID
+    session_id: UUID
+
+    def encode(self, secret_key: SecretStr) -> str:
+        payload = self.model_dump(mode="json")
+        payload |= {"aud": self.audience, "exp": get_current_time() + self.lifetime}
+        return jwt.encode(payload, secret_key.get_secret_value(), algorithm=_ALGORITHM)
+
+    @classmethod
+    def decode(cls, token: str, secret_key: SecretStr) -> Self | None:
+        """Return None when `token` is damaged, expired or of another kind."""
+        try:
+            payload = jwt.decode(
+                token, secret_key.get_secret_value(), algorithms=[_ALGORITHM], audience=cls.audience
+            )
+        except jwt.InvalidTokenError:
+            return None
+        return cls.model_validate(payload)
+
+
+class AccessClaims(Claims):
+    audience = "access"
+    lifetime = timedelta(minutes=15)
+
+    role: Role
+
+
+class RefreshClaims(Claims):
+    audience = "refresh"
+    lifetime = timedelta(days=60)
+
+    generation: int

@@ -1,0 +1,93 @@
+"""A building's equipment list, and what approved visits last recorded about it."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, not_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.buildings.models import Building, Equipment, LastReading
+from plantroom.buildings.schemas import CheckResult, EquipmentInput
+from plantroom.core.models import mark_changed
+from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.visits.models import Answer
+from plantroom.visits.schemas import AnswerResult
+
+
+async def replace_equipment(
+    session: AsyncSession, *, building: Building, inputs: Sequence[EquipmentInput]
+) -> bool:
+    """Make the building's equipment equal to `inputs`, and return whether anything changed."""
+    statement = select(Equipment).where(
+        Equipment.building_id == building.id, not_(Equipment.removed)
+    )
+    unlisted_units = {unit.id: unit for unit in await session.exec(statement)}
+    is_changed = False
+    for position, item in enumerate(inputs):
+        values = item.model_dump(exclude={"id"}) | {"position": position}
+        if item.id is None:
+            session.add(
+                Equipment(company_id=building.company_id, building_id=building.id, **values)
+            )
+            is_changed = True
+        elif unit := unlisted_units.pop(item.id, None):
+            unit.sqlmodel_update(values)
+            is_changed = is_changed or session.is_modified(unit)
+        else:
+            raise ApiError(
+                ErrorCode.NOT_FOUND,
+                f"equipment {item.id} was not found in building {building.id}",
+                fields={f"equipment.{position}.id": FieldErrorCode.NOT_FOUND},
+            )
+    for unit in unlisted_units.values():
+        unit.removed = True
+    return is_changed or bool(unlisted_units)
+
+
+async def _record_checks(
+    session: AsyncSession, *, answers: Sequence[Answer], time: datetime
+) -> None:
+    checked_ids = {answer.equipment_id for answer in answers}
+    faulty_ids = {answer.equipment_id for answer in answers if answer.result == AnswerResult.FAULT}
+    for unit in await session.exec(select(Equipment).where(col(Equipment.id).in_(checked_ids))):
+        if unit.last_checked_at is None or unit.last_checked_at <= time:
+            unit.last_checked_at = time
+            unit.last_check_result = CheckResult.FAULT if unit.id in faulty_ids else CheckResult.OK
+
+
+async def _record_readings(
+    session: AsyncSession, *, building: Building, answers: Sequence[Answer], time: datetime
+) -> None:
+    rows = [
+        answer.model_dump(include=set(LastReading.model_fields))
+        | {"building_id": building.id, "read_at": time}
+        for answer in answers
+        if answer.reading is not None
+    ]
+    if not rows:
+        return
+    statement = insert(LastReading).values(rows)
+    await session.exec(
+        statement.on_conflict_do_update(
+            constraint="pk_last_readings",
+            set_={
+                name: statement.excluded[name] for name in ("text", "reading", "unit", "read_at")
+            },
+            where=col(LastReading.read_at) <= time,
+        )
+    )
+
+
+async def record_approved_answers(
+    session: AsyncSession, *, building: Building, answers: Sequence[Answer], time: datetime
+) -> None:
+    """Update last checks and last readings, except those of a visit later than `time`."""
+    applicable_answers = [
+        answer
+        for answer in answers
+        if answer.equipment_id is not None and answer.result != AnswerResult.NOT_APPLICABLE
+    ]
+    await _record_checks(session, answers=applicable_answers, time=time)
+    await _record_readings(session, building=building, answers=applicable_answers, time=time)
+    mark_changed(building)

@@ -1,0 +1,40 @@
+"""Row-level isolation and the write lock of a company."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select, text
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.core.models import REVISION_SETTING
+
+TENANT_ROLE = "plantroom_tenant"
+COMPANY_SETTING = "plantroom.company_id"
+LOCK_TIMEOUT = "5s"
+
+
+async def enter_company(session: AsyncSession, company_id: UUID) -> None:
+    """Restrict the rest of the transaction to the rows of `company_id`."""
+    connection = await session.connection()
+    await connection.execute(
+        select(
+            func.set_config("role", TENANT_ROLE, True),
+            func.set_config(COMPANY_SETTING, str(company_id), True),
+            func.set_config("lock_timeout", LOCK_TIMEOUT, True),
+        )
+    )
+
+
+async def lock_company(session: AsyncSession, company_id: UUID) -> None:
+    """Take the company's next revision, and hold off its other writers until the commit.
+
+    Revisions therefore commit in order, which the sync cursor relies on, and whatever the
+    transaction reads from here on stays true. Call it before reading the rows to be changed.
+    """
+    connection = await session.connection()
+    await connection.execute(
+        text(
+            "UPDATE company_revisions SET revision = revision + 1 WHERE company_id = :company_id"
+            " RETURNING set_config(:setting, revision::text, true)"
+        ),
+        {"company_id": company_id, "setting": REVISION_SETTING},
+    )

@@ -1,0 +1,155 @@
+"""Creating, editing and assigning jobs."""
+
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.auth.actor import Actor
+from plantroom.buildings.models import LinkKind
+from plantroom.buildings.service import get_linked_user_ids
+from plantroom.buildings.visibility import select_visible_buildings
+from plantroom.companies.service import get_company_date
+from plantroom.core.clock import get_current_time
+from plantroom.core.records import apply_changes, get_record, require_version
+from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.jobs.events import record_job_event
+from plantroom.jobs.models import Job, JobAssignment
+from plantroom.jobs.rules import (
+    EDITABLE_STATUSES,
+    calculate_planning_status,
+    calculate_season_deadline,
+    require_status,
+)
+from plantroom.jobs.schemas import JobCreate, JobEventKind, JobUpdate
+from plantroom.jobs.visibility import select_visible_jobs
+from plantroom.notices.schemas import NoticeKind
+from plantroom.notices.service import create_notices
+from plantroom.sync.removals import add_removal
+from plantroom.templates.visibility import select_visible_templates
+from plantroom.users.schemas import STAFF_ROLES
+from plantroom.users.visibility import select_visible_users
+
+
+async def _validate_references(
+    session: AsyncSession, *, actor: Actor, values: Mapping[str, Any]
+) -> None:
+    """Check the building, assignee and template that `values` names."""
+    if building_id := values.get("building_id"):
+        buildings = select_visible_buildings(actor)
+        if (await get_record(session, buildings, building_id, field="buildingId")).archived:
+            raise ApiError(
+                ErrorCode.BUILDING_ARCHIVED,
+                f"building {building_id} is archived",
+                fields={"buildingId": FieldErrorCode.ARCHIVED},
+            )
+    if assignee_id := values.get("assignee_id"):
+        user = await get_record(
+            session, select_visible_users(actor), assignee_id, field="assigneeId"
+        )
+        if not user.active or user.role not in STAFF_ROLES:
+            raise ApiError(
+                ErrorCode.VALIDATION_FAILED,
+                f"user {assignee_id} is disabled or is not staff",
+                fields={"assigneeId": FieldErrorCode.NOT_ASSIGNABLE},
+            )
+    if template_id := values.get("checklist_template_id"):
+        templates = select_visible_templates(actor)
+        await get_record(session, templates, template_id, field="checklistTemplateId")
+
+
+async def _add_season_deadline(
+    session: AsyncSession, *, actor: Actor, values: dict[str, Any]
+) -> None:
+    if values.get("season") and not values.get("deadline"):
+        now = get_current_time()
+        today = await get_company_date(session, company_id=actor.company_id, time=now)
+        values["deadline"] = calculate_season_deadline(season=values["season"], today=today)
+
+
+async def _record_assignment(
+    session: AsyncSession, *, actor: Actor, job: Job, previous_assignee_id: UUID | None
+) -> None:
+    if previous_assignee_id:
+        add_removal(session, job, user_id=previous_assignee_id)
+        await create_notices(
+            session,
+            kind=NoticeKind.JOB_REASSIGNED,
+            actor=actor,
+            recipient_ids=[previous_assignee_id],
+            job=job,
+        )
+    if job.assignee_id:
+        job.building_locked = True
+        await session.exec(
+            insert(JobAssignment)
+            .values(company_id=job.company_id, job_id=job.id, user_id=job.assignee_id)
+            .on_conflict_do_nothing()
+        )
+        await create_notices(
+            session, kind=NoticeKind.NEW_JOB, actor=actor, recipient_ids=[job.assignee_id], job=job
+        )
+
+
+async def create_job(session: AsyncSession, *, actor: Actor, body: JobCreate) -> Job:
+    values = body.model_dump()
+    await _validate_references(session, actor=actor, values=values)
+    await _add_season_deadline(session, actor=actor, values=values)
+    last_number = await session.scalar(
+        select(func.max(Job.number)).where(Job.company_id == actor.company_id)
+    )
+    job = Job(company_id=actor.company_id, number=(last_number or 0) + 1, **values)
+    job.status = calculate_planning_status(job)
+    session.add(job)
+    await _record_assignment(session, actor=actor, job=job, previous_assignee_id=None)
+    await record_job_event(
+        session, actor=actor, job=job, kind=JobEventKind.CREATED, assignee_id=job.assignee_id
+    )
+    return job
+
+
+async def update_job(session: AsyncSession, *, actor: Actor, job_id: UUID, body: JobUpdate) -> Job:
+    job = await get_record(session, select_visible_jobs(actor), job_id)
+    require_status(job, EDITABLE_STATUSES)
+    require_version(job, body.version)
+    changes = {
+        name: value for name, value in body.get_changes().items() if getattr(job, name) != value
+    }
+    if not changes:
+        return job
+    if "building_id" in changes and job.building_locked:
+        raise ApiError(ErrorCode.JOB_BUILDING_LOCKED, f"job {job.number} was quoted or assigned")
+    await _validate_references(session, actor=actor, values=changes)
+    await _add_season_deadline(session, actor=actor, values=changes)
+
+    previous_values = apply_changes(job, changes)
+    job.status = calculate_planning_status(job)
+    if previous_building_id := previous_values.get("building_id"):
+        for user_id in await get_linked_user_ids(
+            session, building_id=previous_building_id, kind=LinkKind.MANAGER
+        ):
+            add_removal(session, job, user_id=user_id)
+    if "assignee_id" in previous_values:
+        await _record_assignment(
+            session, actor=actor, job=job, previous_assignee_id=previous_values["assignee_id"]
+        )
+    else:
+        await create_notices(
+            session,
+            kind=NoticeKind.JOB_CHANGED,
+            actor=actor,
+            recipient_ids=[job.assignee_id],
+            job=job,
+        )
+    await record_job_event(
+        session,
+        actor=actor,
+        job=job,
+        kind=JobEventKind.EDITED,
+        previous_values=previous_values,
+        new_values={name: changes[name] for name in previous_values},
+    )
+    return job

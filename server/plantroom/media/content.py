@@ -1,0 +1,93 @@
+"""Checks of uploaded bytes. Every function blocks, so call it in a thread."""
+
+import os
+from dataclasses import dataclass
+from hashlib import sha256
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from plantroom import limits
+from plantroom.errors import ApiError, ErrorCode
+
+CONTENT_TYPE_BY_EXTENSION = {"jpg": "image/jpeg", "png": "image/png", "pdf": "application/pdf"}
+
+_PDF_TRAILER_SIZE = 1024
+_HASH_CHUNK_SIZE = 256 * 1024
+_REENCODING_QUALITY = 90
+
+
+@dataclass(frozen=True)
+class VerifiedContent:
+    file: BinaryIO
+    extension: str
+    size: int
+    sha256: str
+
+
+def calculate_sha256(file: BinaryIO) -> str:
+    file.seek(0)
+    digest = sha256()
+    while chunk := file.read(_HASH_CHUNK_SIZE):
+        digest.update(chunk)
+    return digest.hexdigest()
+
+
+def decode_image(file: BinaryIO, *, formats: list[str]) -> Image.Image:
+    """Decode the whole image, which also detects a truncated one."""
+    too_large_error = ApiError(
+        ErrorCode.IMAGE_TOO_LARGE, f"image exceeds {limits.MAX_IMAGE_PIXELS} pixels"
+    )
+    try:
+        image = Image.open(file, formats=formats)
+        if image.width * image.height > limits.MAX_IMAGE_PIXELS:
+            raise too_large_error
+        image.load()
+    except Image.DecompressionBombError as error:
+        raise too_large_error from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise ApiError(
+            ErrorCode.MEDIA_UNSUPPORTED, "content is damaged or has an unsupported format"
+        ) from error
+    return image
+
+
+def _is_complete_pdf(file: BinaryIO, size: int) -> bool:
+    file.seek(0)
+    header = file.read(5)
+    file.seek(max(0, size - _PDF_TRAILER_SIZE))
+    return header == b"%PDF-" and b"%%EOF" in file.read()
+
+
+def _strip_metadata(image: Image.Image) -> BytesIO:
+    """Encode `image` upright, without the EXIF and XMP data that may hold a location."""
+    image_format = "PNG" if image.format == "PNG" else "JPEG"
+    ImageOps.exif_transpose(image, in_place=True)
+    image.info = {
+        name: value for name, value in image.info.items() if name in ("icc_profile", "transparency")
+    }
+    output = BytesIO()
+    image.save(output, image_format, quality=_REENCODING_QUALITY, **image.info)
+    return output
+
+
+def verify_content(file: BinaryIO) -> VerifiedContent:
+    """Identify `file` by its content, and return the bytes to store."""
+    size = file.seek(0, os.SEEK_END)
+    if size == 0:
+        raise ApiError(ErrorCode.MEDIA_EMPTY, "file has 0 bytes")
+
+    if _is_complete_pdf(file, size):
+        extension = "pdf"
+    else:
+        image = decode_image(file, formats=["JPEG", "PNG"])
+        extension = "png" if image.format == "PNG" else "jpg"
+        if image.getexif() or "xmp" in image.info:
+            file = _strip_metadata(image)
+    return VerifiedContent(
+        file=file,
+        extension=extension,
+        size=file.seek(0, os.SEEK_END),
+        sha256=calculate_sha256(file),
+    )

@@ -1,0 +1,60 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlmodel import col, not_, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.acts.models import Act
+from plantroom.auth.actor import Actor
+from plantroom.buildings.models import Building
+from plantroom.jobs.models import Job
+from plantroom.notices.models import Notice
+from plantroom.notices.schemas import NoticeKind, NoticeSelection
+from plantroom.users.models import User
+from plantroom.users.schemas import MANAGER_ROLES
+
+
+async def get_manager_ids(session: AsyncSession) -> list[UUID]:
+    statement = select(User.id).where(col(User.role).in_(MANAGER_ROLES), User.active)
+    return list(await session.exec(statement))
+
+
+async def create_notices(
+    session: AsyncSession,
+    *,
+    kind: NoticeKind,
+    actor: Actor,
+    recipient_ids: Iterable[UUID | None],
+    job: Job,
+    act: Act | None = None,
+) -> None:
+    """Notify each recipient, except `actor`, of something that `actor` did."""
+    user_ids = {user_id for user_id in recipient_ids if user_id and user_id != actor.id}
+    if not user_ids:
+        return
+    building = await session.get_one(Building, (job.company_id, job.building_id))
+    session.add_all(
+        Notice(
+            company_id=job.company_id,
+            user_id=user_id,
+            kind=kind,
+            ref_id=act.id if act else job.id,
+            job_id=job.id,
+            job_number=job.number,
+            job_title=job.title,
+            building_name=building.name,
+            visit_id=act.visit_id if act else None,
+            actor_name=actor.full_name,
+            reason=act.reject_reason if act else None,
+        )
+        for user_id in user_ids
+    )
+
+
+async def mark_notices_read(
+    session: AsyncSession, *, actor: Actor, selection: NoticeSelection
+) -> None:
+    statement = update(Notice).where(col(Notice.user_id) == actor.id, not_(Notice.read))
+    if not selection.all:
+        statement = statement.where(col(Notice.id).in_(selection.ids))
+    await session.exec(statement.values(read=True))

@@ -1,0 +1,17 @@
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """What the commands that only use the database read from the environment."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str = Field(pattern="^postgres(ql)?://")
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    # A directory, or any fsspec URL such as s3://bucket/prefix
+    media_url: str = Field(min_length=1)

@@ -1,0 +1,173 @@
+"""Incremental download of a user's working set.
+
+A pass sends, collection by collection, the visible rows with `since < revision <= until`, where
+`until` is the company's revision at the pass's first page. A row that changes between two pages
+moves past `until`, so the next pass sends it.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from pydantic import Field
+from pydantic.alias_generators import to_camel
+from sqlalchemy import tuple_
+from sqlmodel import col, or_, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom import limits
+from plantroom.auth.actor import Actor
+from plantroom.core.clock import get_current_time
+from plantroom.core.pagination import Cursor
+from plantroom.core.schemas import RequestModel
+from plantroom.sync.collections import COLLECTIONS, SyncCollection
+from plantroom.sync.models import CompanyRevision, Removal, SyncEpoch
+from plantroom.sync.schemas import SyncChanges, SyncPage
+
+WINDOW_LENGTH = timedelta(days=35)
+
+Revision = Annotated[int, Field(ge=0, lt=2**63)]
+
+
+class PassPosition(RequestModel):
+    until: Revision
+    collection_index: int = Field(default=0, ge=0, lt=len(COLLECTIONS))
+    # The revision and ID of the last row sent from that collection
+    after: tuple[Revision, UUID] | None = None
+
+
+class SyncCursor(Cursor):
+    epoch: UUID
+    user_id: UUID
+    access_version: int
+    since: Revision = 0
+    # Set between the pages of a pass
+    position: PassPosition | None = None
+
+
+def _can_resume(cursor: SyncCursor, *, actor: Actor, epoch: UUID, revision: int) -> bool:
+    return (
+        cursor.epoch == epoch
+        and cursor.user_id == actor.id
+        and cursor.access_version == actor.access_version
+        and cursor.since <= revision
+    )
+
+
+async def _find_removed_ids(
+    session: AsyncSession, *, actor: Actor, since: int
+) -> dict[str, list[UUID]]:
+    """Return the records that may have left the actor's view and are indeed not visible now."""
+    removed_ids = {}
+    removals = select(Removal.record_id).where(
+        Removal.revision > since, or_(col(Removal.user_id).is_(None), Removal.user_id == actor.id)
+    )
+    table_names = set(await session.scalars(removals.with_only_columns(col(Removal.table_name))))
+    for collection in COLLECTIONS:
+        if collection.name in table_names:
+            visible = collection.select_visible(actor)
+            is_visible = visible.where(visible.selected_columns.id == Removal.record_id).exists()
+            statement = removals.where(Removal.table_name == collection.name, ~is_visible)
+            if ids := list(await session.exec(statement.distinct())):
+                removed_ids[to_camel(collection.name)] = ids
+    return removed_ids
+
+
+async def _fetch_rows(
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    collection: SyncCollection[Any],
+    since: int,
+    position: PassPosition,
+    window_start: datetime,
+    limit: int,
+) -> Sequence[Any]:
+    statement = collection.select_visible(actor)
+    columns = statement.selected_columns
+    statement = statement.where(columns.revision > since, columns.revision <= position.until)
+    if position.after:
+        statement = statement.where(tuple_(columns.revision, columns.id) > position.after)
+    # A later pass ignores the window, or a job that closed long ago would stay open in the cache.
+    if since == 0 and collection.window_column:
+        window_time = columns[collection.window_column]
+        statement = statement.where(or_(window_time.is_(None), window_time >= window_start))
+    return (await session.exec(statement.order_by(columns.revision, columns.id).limit(limit))).all()
+
+
+async def _fetch_changes(
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    since: int,
+    position: PassPosition,
+    window_start: datetime,
+) -> tuple[dict[str, Sequence[Any]], PassPosition | None]:
+    """Return one page of records, and where the pass continues, or None at its end."""
+    changes: dict[str, Sequence[Any]] = {}
+    remaining_count = limits.SYNC_PAGE_SIZE
+    for index in range(position.collection_index, len(COLLECTIONS)):
+        collection = COLLECTIONS[index]
+        rows = await _fetch_rows(
+            session,
+            actor=actor,
+            collection=collection,
+            since=since,
+            position=position,
+            window_start=window_start,
+            limit=remaining_count,
+        )
+        serialize = collection.serialize
+        changes[collection.name] = await serialize(session, actor, rows) if serialize else rows
+        remaining_count -= len(rows)
+        if remaining_count == 0:
+            last_key = (rows[-1].revision, rows[-1].id)
+            return changes, PassPosition(
+                until=position.until, collection_index=index, after=last_key
+            )
+        position = PassPosition(until=position.until)
+    return changes, None
+
+
+async def get_sync_page(session: AsyncSession, *, actor: Actor, since: str | None) -> SyncPage:
+    """Return the page after the cursor `since`. An unusable cursor starts a full download."""
+    statement = select(CompanyRevision.revision, select(SyncEpoch.epoch).scalar_subquery()).where(
+        CompanyRevision.company_id == actor.company_id
+    )
+    revision, epoch = (await session.exec(statement)).one()
+    window_start = get_current_time() - WINDOW_LENGTH
+
+    cursor = SyncCursor.decode(since) if since else None
+    reset = False
+    if cursor is None or not _can_resume(cursor, actor=actor, epoch=epoch, revision=revision):
+        cursor = SyncCursor(epoch=epoch, user_id=actor.id, access_version=actor.access_version)
+        reset = True
+
+    changes: dict[str, Sequence[Any]] = {}
+    removed_ids: dict[str, list[UUID]] = {}
+    if cursor.since < revision:
+        if cursor.position is None and not reset:
+            removed_ids = await _find_removed_ids(session, actor=actor, since=cursor.since)
+        position = cursor.position or PassPosition(until=revision)
+        changes, cursor.position = await _fetch_changes(
+            session, actor=actor, since=cursor.since, position=position, window_start=window_start
+        )
+        if cursor.position is None:
+            cursor.since = position.until
+
+    return SyncPage(
+        cursor=cursor.encode(),
+        has_more=cursor.since < revision,
+        reset=reset,
+        epoch=str(epoch),
+        window_start=window_start,
+        changes=SyncChanges.model_validate(
+            {collection.name: changes.get(collection.name, []) for collection in COLLECTIONS}
+        ),
+        removed_ids=removed_ids,
+    )
+
+
+async def reset_epoch(session: AsyncSession) -> None:
+    await session.exec(update(SyncEpoch).values(epoch=uuid4()))
