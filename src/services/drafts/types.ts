@@ -1,4 +1,4 @@
-import type { Building, Job } from '../api/types';
+import type { Building, Company, Job } from '../api/types';
 
 export interface DraftPhoto {
   remoteKey: string;
@@ -33,6 +33,8 @@ export interface VisitDraft {
   id: string;
   job: Job;
   building: Building;
+  company: Company;
+  technicianName: string;
   startedAt: string;
   answers: DraftAnswer[];
   materials: DraftMaterial[];
@@ -40,7 +42,9 @@ export interface VisitDraft {
   workSummary: string;
   clientRemarks: string;
   signerName: string;
+  /** `signedAt` is the visit's closing time, in the act and on the server. */
   signature: { png: string; signedAt: string } | null;
+  /** The PDF that carries `signature`. */
   pdfRemoteKey: string | null;
 }
 

@@ -5,6 +5,7 @@ import errors from './errors.json';
 import jobs from './jobs.json';
 import media from './media.json';
 import more from './more.json';
+import visits from './visits.json';
 import workspace from './workspace.json';
 import writeActions from './writeActions.json';
 
@@ -16,6 +17,7 @@ export const en = {
   jobs,
   media,
   more,
+  visits,
   workspace,
   writeActions,
 };

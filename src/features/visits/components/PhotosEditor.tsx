@@ -1,0 +1,16 @@
+import { PhotoGrid } from '@/features/media';
+import type { VisitDraft } from '@/services/drafts/types';
+
+import { useEditDraft } from '../hooks/useEditDraft';
+import { addPhotos, removePhoto } from '../utils/draftChanges';
+
+export function PhotosEditor({ draft }: { draft: VisitDraft }) {
+  const editDraft = useEditDraft(draft.id);
+  return (
+    <PhotoGrid
+      remoteKeys={draft.photos.map(photo => photo.remoteKey)}
+      onAdd={remoteKeys => editDraft(addPhotos(remoteKeys))}
+      onRemove={remoteKey => editDraft(removePhoto(remoteKey))}
+    />
+  );
+}

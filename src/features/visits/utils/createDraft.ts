@@ -1,0 +1,87 @@
+import { limits } from '@/services/api/generated/limits';
+import type { Building, Company, Job, Template } from '@/services/api/types';
+import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
+import { createId } from '@/services/runtime/createId';
+
+import { type Answer, buildChecklist, getAnswerKey } from './checklist';
+
+export interface VisitSources {
+  job: Job;
+  building: Building;
+  template: Template | undefined;
+  company: Company;
+  technicianName: string;
+}
+
+export type StartBlocker =
+  | Exclude<Job['status'], 'scheduled' | 'inProgress' | 'rejected'>
+  | 'archived'
+  | 'notDownloaded'
+  | 'tooLong';
+
+/** `sources` is null while a record that the visit needs is not cached. */
+export function getStartBlocker(
+  { status }: Job,
+  sources: VisitSources | null,
+): StartBlocker | null {
+  if (
+    status !== 'scheduled' &&
+    status !== 'inProgress' &&
+    status !== 'rejected'
+  ) {
+    return status;
+  }
+  if (!sources) {
+    return 'notDownloaded';
+  }
+  if (sources.building.archived) {
+    return 'archived';
+  }
+  const answerCount = buildChecklist(sources.template, sources.building).length;
+  return answerCount > limits.maxVisitAnswers ? 'tooLong' : null;
+}
+
+function prefillAnswers(
+  checklist: DraftAnswer[],
+  rejectedAnswers: Answer[],
+): DraftAnswer[] {
+  const answersByKey = new Map(
+    rejectedAnswers.map(answer => [getAnswerKey(answer), answer]),
+  );
+  return checklist.map(answer => {
+    const rejectedAnswer = answersByKey.get(getAnswerKey(answer));
+    if (!rejectedAnswer) {
+      return answer;
+    }
+    const { result, comment, reading, unit } = rejectedAnswer;
+    const readingText = unit === answer.unit ? (reading ?? '') : '';
+    return { ...answer, result, comment, readingText };
+  });
+}
+
+/** A rework starts from the rejected visit's content, without its signature. */
+export function createDraft(
+  { template, ...copies }: VisitSources,
+  now: Date,
+): VisitDraft {
+  const rejectedVisit = copies.job.reworkVisit;
+  return {
+    ...copies,
+    id: createId(),
+    startedAt: now.toISOString(),
+    answers: prefillAnswers(
+      buildChecklist(template, copies.building),
+      rejectedVisit?.answers ?? [],
+    ),
+    materials: (rejectedVisit?.materials ?? []).map(material => ({
+      ...material,
+      id: createId(),
+    })),
+    photos: rejectedVisit?.photos ?? [],
+    workSummary: rejectedVisit?.act.workSummary ?? '',
+    clientRemarks: rejectedVisit?.act.clientRemarks ?? '',
+    signerName: rejectedVisit?.act.signerName ?? '',
+    signature: null,
+    pdfRemoteKey: null,
+  };
+}

@@ -1,0 +1,81 @@
+import type {
+  DraftAnswer,
+  DraftMaterial,
+  DraftPhoto,
+  VisitDraft,
+} from '@/services/drafts/types';
+
+export type DraftChange = (draft: VisitDraft) => VisitDraft;
+
+// eslint-disable-next-line no-control-regex -- It matches control characters on purpose.
+const UNSTORABLE_CHARACTER = /^[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff]$/;
+
+/** Removes control characters and halves of surrogate pairs, which the server can refuse. */
+export function sanitizeText(text: string): string {
+  return Array.from(text)
+    .filter(character => !UNSTORABLE_CHARACTER.test(character))
+    .join('');
+}
+
+export function createPhotos(remoteKeys: string[]): DraftPhoto[] {
+  const takenAt = new Date().toISOString();
+  return remoteKeys.map(remoteKey => ({ remoteKey, takenAt }));
+}
+
+export function updateAnswer(
+  answerIndex: number,
+  changes: Partial<DraftAnswer>,
+): DraftChange {
+  return draft => ({
+    ...draft,
+    answers: draft.answers.map((answer, index) =>
+      index === answerIndex ? { ...answer, ...changes } : answer,
+    ),
+  });
+}
+
+/** `endIndex` is exclusive. */
+export function markUnansweredOk(
+  startIndex: number,
+  endIndex: number,
+): DraftChange {
+  return draft => ({
+    ...draft,
+    answers: draft.answers.map((answer, index) =>
+      index >= startIndex && index < endIndex && answer.result === null
+        ? { ...answer, result: 'ok' }
+        : answer,
+    ),
+  });
+}
+
+export function addPhotos(remoteKeys: string[]): DraftChange {
+  return draft => ({
+    ...draft,
+    photos: [...draft.photos, ...createPhotos(remoteKeys)],
+  });
+}
+
+export function removePhoto(remoteKey: string): DraftChange {
+  return draft => ({
+    ...draft,
+    photos: draft.photos.filter(photo => photo.remoteKey !== remoteKey),
+  });
+}
+
+/** Replaces the material that has the same ID, or else appends `material`. */
+export function saveMaterial(material: DraftMaterial): DraftChange {
+  return draft => ({
+    ...draft,
+    materials: draft.materials.some(({ id }) => id === material.id)
+      ? draft.materials.map(item => (item.id === material.id ? material : item))
+      : [...draft.materials, material],
+  });
+}
+
+export function removeMaterial(materialId: string): DraftChange {
+  return draft => ({
+    ...draft,
+    materials: draft.materials.filter(({ id }) => id !== materialId),
+  });
+}
