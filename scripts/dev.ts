@@ -27,7 +27,10 @@ async function assertPortsAreFree(): Promise<void> {
 }
 
 async function printAddressesWhenReady(signal: AbortSignal): Promise<void> {
-  await waitForUrl(`http://${LOOPBACK_HOST}:${ports.API_PORT}/health`, signal);
+  await waitForUrl(
+    `http://${LOOPBACK_HOST}:${ports.API_PORT}/health/ready`,
+    signal,
+  );
   await waitForUrl(`${previewUrl}/preview.js`, signal);
 
   const loginRows = accounts.map(

@@ -14,7 +14,7 @@ const SELECTED_EMAIL_KEY = 'selectedEmail';
 const TEST_NOTIFICATION = {
   title: 'Test notification',
   body: 'Tap to open your notifications.',
-  link: 'plantroom://notifications',
+  link: 'plantroom://notices',
 };
 
 interface SwitchProps {
