@@ -16,7 +16,7 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 
 @cli.command()
 @report_errors()
-def prepare(seed: bool = True) -> None:
+def prepare() -> None:
     """Create the database in DATABASE_URL if it is missing, and migrate it."""
     settings = load_dev_settings()
     create_database_if_missing(settings.database_url)

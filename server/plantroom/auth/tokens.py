@@ -11,6 +11,10 @@ from plantroom.users.schemas import Role
 _ALGORITHM = "HS256"
 
 
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)
+
+
 class Claims(BaseModel):
     audience: ClassVar[str]
     lifetime: ClassVar[timedelta]
@@ -22,14 +26,14 @@ class Claims(BaseModel):
     def encode(self, secret_key: SecretStr) -> str:
         payload = self.model_dump(mode="json")
         payload |= {"aud": self.audience, "exp": get_current_time() + self.lifetime}
-        return jwt.encode(payload, secret_key.get_secret_value(), algorithm=_ALGORITHM)
+        return jwt.encode(payload, _load_key(secret_key), algorithm=_ALGORITHM)
 
     @classmethod
     def decode(cls, token: str, secret_key: SecretStr) -> Self | None:
         """Return None when `token` is damaged, expired or of another kind."""
         try:
             payload = jwt.decode(
-                token, secret_key.get_secret_value(), algorithms=[_ALGORITHM], audience=cls.audience
+                token, _load_key(secret_key), algorithms=[_ALGORITHM], audience=cls.audience
             )
         except jwt.InvalidTokenError:
             return None
