@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, not_, select
@@ -25,7 +26,7 @@ async def replace_equipment(
     unlisted_units = {unit.id: unit for unit in await session.exec(statement)}
     is_changed = False
     for position, item in enumerate(inputs):
-        values = item.model_dump(exclude={"id"}) | {"position": position}
+        values: dict[str, Any] = item.model_dump(exclude={"id"}) | {"position": position}
         if item.id is None:
             session.add(
                 Equipment(company_id=building.company_id, building_id=building.id, **values)

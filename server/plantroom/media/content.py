@@ -68,7 +68,9 @@ def _strip_metadata(image: Image.Image) -> BytesIO:
         name: value for name, value in image.info.items() if name in ("icc_profile", "transparency")
     }
     output = BytesIO()
-    image.save(output, image_format, quality=_REENCODING_QUALITY, **image.info)
+    image.save(
+        output, image_format, quality=_REENCODING_QUALITY, icc_profile=image.info.get("icc_profile")
+    )
     return output
 
 

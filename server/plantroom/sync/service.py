@@ -13,7 +13,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 from pydantic.alias_generators import to_camel
 from sqlalchemy import tuple_
-from sqlmodel import col, or_, select, update
+from sqlmodel import and_, col, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom import limits
@@ -60,15 +60,17 @@ async def _find_removed_ids(
 ) -> dict[str, list[UUID]]:
     """Return the records that may have left the actor's view and are indeed not visible now."""
     removed_ids = {}
-    removals = select(Removal.record_id).where(
+    is_pending = and_(
         Removal.revision > since, or_(col(Removal.user_id).is_(None), Removal.user_id == actor.id)
     )
-    table_names = set(await session.scalars(removals.with_only_columns(col(Removal.table_name))))
+    table_names = set(await session.exec(select(Removal.table_name).where(is_pending).distinct()))
     for collection in COLLECTIONS:
         if collection.name in table_names:
             visible = collection.select_visible(actor)
             is_visible = visible.where(visible.selected_columns.id == Removal.record_id).exists()
-            statement = removals.where(Removal.table_name == collection.name, ~is_visible)
+            statement = select(Removal.record_id).where(
+                is_pending, Removal.table_name == collection.name, ~is_visible
+            )
             if ids := list(await session.exec(statement.distinct())):
                 removed_ids[to_camel(collection.name)] = ids
     return removed_ids
