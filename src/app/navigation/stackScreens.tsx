@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ActReviewScreen } from '@/features/acts';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import type { RootStackParamList } from '@/shared/navigation/routes';
 
@@ -12,5 +13,6 @@ export const signedInScreens = (
     <Stack.Screen name="Home" component={HomeTabs} />
     <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
     <Stack.Screen name="PdfDocument" component={PdfDocumentScreen} />
+    <Stack.Screen name="ActReview" component={ActReviewScreen} />
   </>
 );

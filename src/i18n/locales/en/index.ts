@@ -1,3 +1,4 @@
+import acts from './acts.json';
 import auth from './auth.json';
 import common from './common.json';
 import device from './device.json';
@@ -10,6 +11,7 @@ import workspace from './workspace.json';
 import writeActions from './writeActions.json';
 
 export const en = {
+  acts,
   auth,
   common,
   device,

@@ -1,0 +1,92 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { PdfPreview, useSharePdf } from '@/features/media';
+import { StackScreen } from '@/features/workspace';
+import type { Visit } from '@/services/api/types';
+import { Segments } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+import { useActDecision } from '../hooks/useActDecision';
+import type { ActListing } from '../utils/actListings';
+import { ActStatusMessage } from './ActStatusMessage';
+import { ActSummaryCard } from './ActSummaryCard';
+import { DecisionFooter } from './DecisionFooter';
+import { ReasonSheet } from './ReasonSheet';
+import { VisitPhotos } from './VisitPhotos';
+import { VisitPlaceholder } from './VisitPlaceholder';
+import { VisitResults } from './VisitResults';
+
+const SECTIONS = ['pdf', 'results', 'photos'] as const;
+
+interface ActReviewProps {
+  act: ActListing;
+  visitQuery: UseQueryResult<Visit>;
+}
+
+export function ActReview({ act, visitQuery }: ActReviewProps) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const sharePdf = useSharePdf();
+  const decision = useActDecision(act);
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('pdf');
+  const documentTitle = t('acts.documentTitle', { number: act.number });
+  const VisitSection = section === 'photos' ? VisitPhotos : VisitResults;
+
+  const overview = (
+    <>
+      <ActSummaryCard act={act} />
+      <ActStatusMessage act={act} />
+      <Segments
+        label={t('acts.sectionsLabel')}
+        options={SECTIONS.map(value => ({
+          value,
+          label: t(`acts.sections.${value}`),
+        }))}
+        value={section}
+        onChange={setSection}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={decision.canDecide ? t('acts.reviewTitle') : documentTitle}
+      action={{
+        icon: 'share-variant-outline',
+        label: t('acts.sharePdf'),
+        onPress: () => sharePdf(act.pdfRemoteKey, documentTitle),
+      }}
+      isScrollable={false}
+      error={decision.isSheetOpen ? null : decision.error}
+      footer={
+        (decision.canDecide || decision.queuedDecision) && (
+          <DecisionFooter decision={decision} />
+        )
+      }
+    >
+      {/* The PDF scrolls by itself, so a long overview must leave it room. */}
+      <ScrollView
+        style={tw.style(section === 'pdf' && 'max-h-[60%] grow-0')}
+        contentContainerStyle={tw.style(
+          'gap-2.5 px-4 pt-3',
+          section === 'pdf' ? 'pb-1' : 'grow pb-6',
+        )}
+      >
+        {overview}
+        {section !== 'pdf' &&
+          (visitQuery.data ? (
+            <VisitSection visit={visitQuery.data} />
+          ) : (
+            <VisitPlaceholder query={visitQuery} />
+          ))}
+      </ScrollView>
+      {section === 'pdf' && (
+        <PdfPreview remoteKey={act.pdfRemoteKey} label={documentTitle} />
+      )}
+      <ReasonSheet decision={decision} />
+    </StackScreen>
+  );
+}

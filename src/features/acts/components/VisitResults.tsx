@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Visit } from '@/services/api/types';
+import {
+  Card,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
+import { joinDetails } from '@/shared/utils';
+import { useTheme } from '@/theme';
+
+export function VisitResults({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const format = useFormat();
+  const { act, materials } = visit;
+  const details = [
+    {
+      label: t('acts.results.onSite'),
+      value: joinDetails(
+        format.formatDate(visit.startedAt),
+        format.formatTimeRange(visit.startedAt, visit.closedAt),
+      ),
+    },
+    { label: t('acts.results.workSummary'), value: act.workSummary },
+    { label: t('acts.results.clientRemarks'), value: act.clientRemarks },
+    { label: t('acts.results.signedBy'), value: act.signerName },
+  ].filter(({ value }) => value !== '');
+
+  return (
+    <>
+      <Card style={tw`gap-2.5`}>
+        {details.map(({ label, value }) => (
+          <View key={label}>
+            <Text variant="secondary">{label}</Text>
+            <Text>{value}</Text>
+          </View>
+        ))}
+      </Card>
+      {materials.length > 0 && (
+        <>
+          <SectionHeader title={t('acts.results.materials')} />
+          <RowGroup>
+            {materials.map(({ name, quantity, unit }, index) => (
+              <ListRow
+                key={index}
+                title={name}
+                trailing={<Text>{format.formatDecimal(quantity, unit)}</Text>}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

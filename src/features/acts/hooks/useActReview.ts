@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { hasStatus } from '@/services/api/ApiError';
+import { fetchActVisit } from '@/services/api/endpoints/acts.api';
+import { useCollection, useRemoteData } from '@/services/workspace/hooks';
+
+import { type ActListing, findActByVisitId } from '../utils/actListings';
+
+/** The cache supplies a recent act, and the API an older one and every visit. */
+export function useActReview(visitId: string) {
+  const jobs = useCollection('jobs');
+  const buildings = useCollection('buildings');
+  const visitQuery = useRemoteData(['visit', visitId], api =>
+    fetchActVisit(api, visitId),
+  );
+  const cachedAct = useMemo(
+    () => findActByVisitId(jobs, buildings, visitId),
+    [jobs, buildings, visitId],
+  );
+  const isGone = hasStatus(visitQuery.error, 403, 404, 422);
+  const act: ActListing | undefined = isGone
+    ? undefined
+    : (cachedAct ?? visitQuery.data?.act);
+
+  return { act, isGone, visitQuery };
+}

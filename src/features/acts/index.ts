@@ -1,0 +1,3 @@
+export { useUndecidedActCount } from './hooks/useWaitingActs';
+export { ActReviewScreen } from './screens/ActReviewScreen';
+export { ApprovalsScreen } from './screens/ApprovalsScreen';
