@@ -3,12 +3,13 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { SignInScreen } from '@/features/auth';
 import { ConfirmProvider } from '@/shared/components';
 import { useTheme } from '@/theme';
 
+import { IncomingLinkOpener } from './IncomingLinks';
 import { linking } from './linking';
 import { signedInScreens, Stack } from './stackScreens';
 
@@ -33,10 +34,12 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
       <ConfirmProvider>
@@ -48,6 +51,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           )}
         </Stack.Navigator>
       </ConfirmProvider>
+      {isSignedIn && isReady && <IncomingLinkOpener />}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { NoticesProvider } from '@/features/notices';
+import { ReminderReconciler } from '@/features/reminders';
 import { useSession } from '@/services/session/SessionProvider';
 import { WorkspaceProvider } from '@/services/workspace/WorkspaceProvider';
 import { ErrorState } from '@/shared/components';
@@ -40,7 +42,10 @@ export function SessionRouter() {
           key={`${state.claims.userId}:${state.claims.role}`}
           workspace={state.workspace}
         >
-          <RootNavigator isSignedIn />
+          <ReminderReconciler />
+          <NoticesProvider>
+            <RootNavigator isSignedIn />
+          </NoticesProvider>
         </WorkspaceProvider>
       );
   }

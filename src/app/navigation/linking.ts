@@ -1,9 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { LINK_PREFIX } from '@/shared/navigation/links';
 import type { RootStackParamList } from '@/shared/navigation/routes';
 
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['plantroom://'],
+  prefixes: [LINK_PREFIX],
+  // IncomingLinkProvider receives links, because they may precede the sign-in.
+  getInitialURL: () => null,
+  subscribe: () => undefined,
   config: {
     // Puts the tabs under a linked screen, so that Back has a destination.
     initialRouteName: 'Home',

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ActReviewScreen } from '@/features/acts';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
+import { NoticesScreen } from '@/features/notices';
+import { UploadsScreen } from '@/features/uploads';
 import type { RootStackParamList } from '@/shared/navigation/routes';
 
 import { HomeTabs } from './HomeTabs';
@@ -14,5 +16,7 @@ export const signedInScreens = (
     <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
     <Stack.Screen name="PdfDocument" component={PdfDocumentScreen} />
     <Stack.Screen name="ActReview" component={ActReviewScreen} />
+    <Stack.Screen name="Notices" component={NoticesScreen} />
+    <Stack.Screen name="Uploads" component={UploadsScreen} />
   </>
 );

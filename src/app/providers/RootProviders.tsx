@@ -5,12 +5,15 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { RemindersProvider } from '@/features/reminders';
 import { LocaleProvider } from '@/i18n';
 import { DeviceProvider } from '@/services/device/DeviceContext';
 import type { DeviceServices } from '@/services/device/types';
 import { SessionProvider } from '@/services/session/SessionProvider';
 import { ToastProvider } from '@/shared/components';
 import { useTheme } from '@/theme';
+
+import { IncomingLinkProvider } from '../navigation/IncomingLinks';
 
 interface RootProvidersProps {
   device: DeviceServices;
@@ -30,7 +33,11 @@ export function RootProviders({
         <DeviceProvider device={device}>
           <LocaleProvider phoneLocale={device.locale} storage={device.storage}>
             <SessionProvider apiUrl={apiUrl}>
-              <ToastProvider>{children}</ToastProvider>
+              <RemindersProvider>
+                <IncomingLinkProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </IncomingLinkProvider>
+              </RemindersProvider>
             </SessionProvider>
           </LocaleProvider>
         </DeviceProvider>

@@ -12,5 +12,8 @@ export { useIsManager } from './hooks/useIsManager';
 export { type RecordEdit, useRecordForm } from './hooks/useRecordForm';
 export { useRequest } from './hooks/useRequest';
 export { useSubmit } from './hooks/useSubmit';
-export { useUnreadNoticeCount } from './hooks/useUnreadNoticeCount';
+export {
+  UnreadNoticeCountContext,
+  useUnreadNoticeCount,
+} from './hooks/useUnreadNoticeCount';
 export { getErrorCodeMessage, getErrorMessage } from './utils/errorMessages';

@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AnswerGroups, MaterialList } from '@/features/visits';
 import type { Visit } from '@/services/api/types';
-import {
-  Card,
-  ListRow,
-  RowGroup,
-  SectionHeader,
-  Text,
-} from '@/shared/components';
+import { Card, SectionHeader, Text } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
@@ -41,18 +36,11 @@ export function VisitResults({ visit }: { visit: Visit }) {
           </View>
         ))}
       </Card>
+      <AnswerGroups answers={visit.answers} />
       {materials.length > 0 && (
         <>
           <SectionHeader title={t('acts.results.materials')} />
-          <RowGroup>
-            {materials.map(({ name, quantity, unit }, index) => (
-              <ListRow
-                key={index}
-                title={name}
-                trailing={<Text>{format.formatDecimal(quantity, unit)}</Text>}
-              />
-            ))}
-          </RowGroup>
+          <MaterialList materials={materials} />
         </>
       )}
     </>

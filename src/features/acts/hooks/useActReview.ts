@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { hasStatus } from '@/services/api/ApiError';
-import { fetchActVisit } from '@/services/api/endpoints/acts.api';
+import { fetchVisit } from '@/services/api/endpoints/visits.api';
 import { useCollection, useRemoteData } from '@/services/workspace/hooks';
 
 import { type ActListing, findActByVisitId } from '../utils/actListings';
@@ -11,7 +11,7 @@ export function useActReview(visitId: string) {
   const jobs = useCollection('jobs');
   const buildings = useCollection('buildings');
   const visitQuery = useRemoteData(['visit', visitId], api =>
-    fetchActVisit(api, visitId),
+    fetchVisit(api, visitId),
   );
   const cachedAct = useMemo(
     () => findActByVisitId(jobs, buildings, visitId),

@@ -13,7 +13,7 @@ export function useSignOut() {
   const items = useOutboxItems();
   const drafts = useVisitDrafts();
   const hasUnsentWork =
-    items.some(item => item.state !== 'sent') ||
+    items.some(item => item.state !== 'sent' && !item.isDiscardable) ||
     [...drafts.keys()].some(
       visitId => !items.some(item => item.id === visitId),
     );

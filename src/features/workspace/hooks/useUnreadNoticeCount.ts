@@ -1,6 +1,8 @@
-import { useCollection } from '@/services/workspace/hooks';
+import { createContext, useContext } from 'react';
+
+/** Supplied by the notices feature, which also counts this phone's reminders. */
+export const UnreadNoticeCountContext = createContext(0);
 
 export function useUnreadNoticeCount(): number {
-  return [...useCollection('notices').values()].filter(notice => !notice.read)
-    .length;
+  return useContext(UnreadNoticeCountContext);
 }

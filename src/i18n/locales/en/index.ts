@@ -6,6 +6,9 @@ import errors from './errors.json';
 import jobs from './jobs.json';
 import media from './media.json';
 import more from './more.json';
+import notices from './notices.json';
+import reminders from './reminders.json';
+import uploads from './uploads.json';
 import visits from './visits.json';
 import workspace from './workspace.json';
 import writeActions from './writeActions.json';
@@ -19,6 +22,9 @@ export const en = {
   jobs,
   media,
   more,
+  notices,
+  reminders,
+  uploads,
   visits,
   workspace,
   writeActions,

@@ -1,5 +1,5 @@
 import { readData, type ApiClient } from '../client';
-import type { Act, Page, Schemas, Visit } from '../types';
+import type { Act, Page, Schemas } from '../types';
 import { createWriteRequest } from '../writeRequest';
 
 export function fetchDecidedActs(
@@ -15,14 +15,8 @@ export function createActDecisionRequest(
   actId: string,
   body: Schemas['ActDecisionCreate'],
 ) {
-  return createWriteRequest('post', '/acts/{act_id}/decision', {
-    path: { act_id: actId },
+  return createWriteRequest('post', '/acts/{id}/decision', {
+    path: { id: actId },
     body,
   });
-}
-
-export function fetchActVisit(api: ApiClient, visitId: string): Promise<Visit> {
-  return readData(
-    api.GET('/visits/{visit_id}', { params: { path: { visit_id: visitId } } }),
-  );
 }

@@ -1,0 +1,2 @@
+export { NoticesProvider } from './context/NoticesProvider';
+export { NoticesScreen } from './screens/NoticesScreen';

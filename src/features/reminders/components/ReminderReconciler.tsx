@@ -1,0 +1,7 @@
+import { useReminderReconciliation } from '../hooks/useReminderReconciliation';
+
+/** Renders nothing, so that its frequent updates leave the screens alone. */
+export function ReminderReconciler() {
+  useReminderReconciliation();
+  return null;
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { VisitDraft } from '@/services/drafts/types';
+import { ListRow, RowGroup } from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
+import { joinDetails } from '@/shared/utils';
+
+export function DraftRow({ draft }: { draft: VisitDraft }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="clipboard-edit-outline"
+        title={draft.job.title}
+        subtitle={joinDetails(
+          draft.building.name,
+          t('uploads.started', {
+            time: format.formatDateTime(draft.startedAt),
+          }),
+        )}
+        onPress={() => navigation.navigate('Checklist', { visitId: draft.id })}
+      />
+    </RowGroup>
+  );
+}

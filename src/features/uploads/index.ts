@@ -1,0 +1,1 @@
+export { UploadsScreen } from './screens/UploadsScreen';
