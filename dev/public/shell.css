@@ -119,3 +119,7 @@
   background-color: var(--primary);
   background-position: right;
 }
+
+.controls code {
+  white-space: nowrap;
+}
