@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ActReviewScreen } from '@/features/acts';
+import { JobDetailScreen, JobFormScreen, JobListScreen } from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
 import { UploadsScreen } from '@/features/uploads';
@@ -18,5 +19,8 @@ export const signedInScreens = (
     <Stack.Screen name="ActReview" component={ActReviewScreen} />
     <Stack.Screen name="Notices" component={NoticesScreen} />
     <Stack.Screen name="Uploads" component={UploadsScreen} />
+    <Stack.Screen name="JobList" component={JobListScreen} />
+    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen name="JobForm" component={JobFormScreen} />
   </>
 );

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ApprovalsScreen, useUndecidedActCount } from '@/features/acts';
+import { JobsScreen, MyJobsScreen } from '@/features/jobs';
 import { MenuScreen } from '@/features/more';
 import { NoticesScreen } from '@/features/notices';
 import { type TabName, useUnreadNoticeCount } from '@/features/workspace';
@@ -8,6 +9,8 @@ import { type TabName, useUnreadNoticeCount } from '@/features/workspace';
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   ApprovalsTab: ApprovalsScreen,
   NoticesTab: NoticesScreen,
+  JobsTab: JobsScreen,
+  MyJobsTab: MyJobsScreen,
   MoreTab: MenuScreen,
 };
 

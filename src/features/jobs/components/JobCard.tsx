@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { QueuedPill } from '@/features/workspace';
+import type { JobVisit } from '@/features/visits';
 import type { Job } from '@/services/api/types';
 import { useRecord } from '@/services/workspace/hooks';
-import { Card, PillRow, Text } from '@/shared/components';
+import { Card, Text, Touchable } from '@/shared/components';
 import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
 import { isJobUnassigned } from '../utils/jobState';
 import { AssignButton, AssigneeName } from './JobCardAssignee';
-import { JobFlagPills, JobStatusPill, OverduePill } from './JobPills';
+import { JobPillRow } from './JobPillRow';
 import { JobTimeColumn } from './JobTimeColumn';
 
 interface JobCardProps {
   job: Job;
+  visit?: JobVisit;
   /** Set it to false where the list already names the day. */
   hasDate?: boolean;
   hasBuilding?: boolean;
@@ -27,6 +28,7 @@ interface JobCardProps {
 /** A list row that opens Job Detail. */
 export const JobCard = memo(function JobCardContent({
   job,
+  visit,
   hasDate = true,
   hasBuilding = true,
   hasAssignee = true,
@@ -34,37 +36,43 @@ export const JobCard = memo(function JobCardContent({
 }: JobCardProps) {
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const building = useRecord('buildings', job.buildingId);
+  const building = useRecord('buildings', job.buildingId) ?? visit?.building;
+  const isAssignable = onAssign !== undefined && isJobUnassigned(job);
+  const footerStyle = tw`flex-row flex-wrap items-center justify-between gap-1.5`;
+  const pills = (
+    <View style={tw`max-w-full`}>
+      <JobPillRow job={job} visit={visit} />
+    </View>
+  );
   return (
-    <Card
-      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-      style={tw`flex-row gap-3`}
-    >
-      <JobTimeColumn job={job} hasDate={hasDate} />
-      <View style={tw`flex-1`}>
-        <Text variant="rowTitle">{job.title}</Text>
-        {hasBuilding && building && (
-          <Text variant="secondary">
-            {joinDetails(building.name, building.address)}
-          </Text>
-        )}
-        <View
-          style={tw`mt-2 flex-row flex-wrap items-center justify-between gap-1.5`}
-        >
-          {hasAssignee && <AssigneeName userId={job.assigneeId} />}
-          {onAssign && isJobUnassigned(job) && (
-            <AssignButton jobTitle={job.title} onPress={() => onAssign(job)} />
+    <Card style={tw`p-0`}>
+      <Touchable
+        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        style={tw.style('flex-row gap-3 p-3.5', isAssignable && 'pb-2')}
+      >
+        <JobTimeColumn job={job} hasDate={hasDate} />
+        <View style={tw`flex-1`}>
+          <Text variant="rowTitle">{job.title}</Text>
+          {hasBuilding && building && (
+            <Text variant="secondary">
+              {joinDetails(building.name, building.address)}
+            </Text>
           )}
-          <View style={tw`max-w-full`}>
-            <PillRow>
-              <OverduePill job={job} />
-              <JobStatusPill job={job} />
-              <QueuedPill recordId={job.id} />
-              <JobFlagPills job={job} />
-            </PillRow>
-          </View>
+          {!isAssignable && (
+            <View style={[footerStyle, tw`mt-2`]}>
+              {hasAssignee && <AssigneeName userId={job.assigneeId} />}
+              {pills}
+            </View>
+          )}
         </View>
-      </View>
+      </Touchable>
+      {/* A screen reader cannot reach a button inside another button. */}
+      {isAssignable && (
+        <View style={[footerStyle, tw`pb-3.5 pl-[84px] pr-3.5`]}>
+          <AssignButton jobTitle={job.title} onPress={() => onAssign(job)} />
+          {pills}
+        </View>
+      )}
     </Card>
   );
 });

@@ -17,7 +17,7 @@ export function JobTimeColumn({ job, hasDate }: JobTimeColumnProps) {
   const { formatShortDate, formatTime } = useFormat();
   const { agreedTime, deadline } = job;
   return (
-    <View style={tw`min-w-13 max-w-[30%]`}>
+    <View style={tw`min-w-[58px] max-w-[30%]`}>
       {agreedTime && hasDate && (
         <>
           <Text variant="label">{formatShortDate(agreedTime)}</Text>

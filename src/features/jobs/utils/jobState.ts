@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns';
 
-import type { Building, Job } from '@/services/api/types';
+import type { ActSummary, Building, Job } from '@/services/api/types';
 import { parseDate } from '@/shared/utils';
 
 export function isJobOpen(job: Job): boolean {
@@ -62,4 +62,16 @@ export function countOpenJobsByBuilding(
     counts.set(buildingId, (counts.get(buildingId) ?? 0) + 1);
   }
   return counts;
+}
+
+/** Returns the reason of the latest rejection, while the job awaits its rework. */
+export function getRejectionReason(job: Job): string | null {
+  const rejectedActs = job.acts.filter(act => act.status === 'rejected');
+  return isJobAwaitingWork(job)
+    ? (rejectedActs.at(-1)?.rejectReason ?? null)
+    : null;
+}
+
+export function getConflictingAct(job: Job): ActSummary | undefined {
+  return job.acts.find(act => act.status === 'submitted' && act.conflictReason);
 }

@@ -1,0 +1,22 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '@/shared/components';
+
+import { useAssigneeOptions } from '../hooks/useAssigneeOptions';
+import type { JobFieldProps } from '../utils/jobForm';
+
+export function AssigneeField({ control }: JobFieldProps) {
+  const { t } = useTranslation();
+  const options = useAssigneeOptions(useWatch({ control, name: 'assigneeId' }));
+  return (
+    <SelectField
+      control={control}
+      name="assigneeId"
+      label={t('jobs.fields.assignee')}
+      options={options}
+      emptyMessage={t('jobs.form.noAssignees')}
+      isOptional
+    />
+  );
+}

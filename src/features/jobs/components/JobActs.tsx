@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { ActSummary } from '@/services/api/types';
+import { useCollection } from '@/services/workspace/hooks';
+import { ListRow, Pill, RowGroup, SectionHeader } from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
+import { joinDetails } from '@/shared/utils';
+import type { Tone } from '@/theme';
+
+const ACT_STATUS_TONES: Record<ActSummary['status'], Tone> = {
+  submitted: 'review',
+  approved: 'success',
+  rejected: 'danger',
+  dismissed: 'neutral',
+};
+
+/** Lists `acts` newest first. */
+export function JobActs({ acts }: { acts: readonly ActSummary[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormat();
+  const users = useCollection('users');
+  if (acts.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('jobs.detail.acts')} />
+      <RowGroup>
+        {[...acts].reverse().map(act => (
+          <ListRow
+            key={act.id}
+            title={t('jobs.detail.act', { number: act.number })}
+            subtitle={joinDetails(
+              formatDateTime(act.closedAt),
+              users.get(act.technicianId)?.fullName,
+            )}
+            trailing={
+              <Pill
+                label={t(`jobs.detail.actStatuses.${act.status}`)}
+                tone={ACT_STATUS_TONES[act.status]}
+              />
+            }
+            onPress={() =>
+              navigation.navigate('ActReview', { visitId: act.visitId })
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

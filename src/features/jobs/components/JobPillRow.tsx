@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { type JobVisit, VisitStatePill } from '@/features/visits';
+import { QueuedPill } from '@/features/workspace';
+import type { Job } from '@/services/api/types';
+import { Pill, PillRow } from '@/shared/components';
+import type { Tone } from '@/theme';
+
+import { useToday } from '../hooks/useToday';
+import { getOverdueDayCount } from '../utils/jobState';
+import { getDisplayedStatus, isVisitClosed } from '../utils/myJobs';
+
+const STATUS_TONES: Record<Job['status'], Tone> = {
+  draft: 'neutral',
+  quoted: 'warning',
+  scheduled: 'info',
+  inProgress: 'primary',
+  submitted: 'review',
+  approved: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+};
+
+interface JobPillRowProps {
+  job: Job;
+  /** The job's visit on this phone. Its state is newer than the job's status. */
+  visit: JobVisit | undefined;
+}
+
+export function JobPillRow({ job, visit }: JobPillRowProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const status = getDisplayedStatus(job, visit);
+  const isClosed = isVisitClosed(visit);
+  const overdueDayCount = isClosed ? 0 : getOverdueDayCount(job, today);
+  return (
+    <PillRow>
+      {overdueDayCount > 0 && (
+        <Pill
+          label={t('jobs.daysLate', { count: overdueDayCount })}
+          tone="danger"
+          icon="clock-alert-outline"
+        />
+      )}
+      {status && (
+        <Pill
+          label={t(`jobs.statuses.${status}`)}
+          tone={STATUS_TONES[status]}
+        />
+      )}
+      {isClosed && visit && <VisitStatePill visit={visit} />}
+      {!visit && <QueuedPill recordId={job.id} />}
+      {job.conflict && (
+        <Pill label={t('jobs.conflict')} tone="danger" icon="alert-outline" />
+      )}
+      {job.reworkVisit && !isClosed && (
+        <Pill label={t('jobs.rework')} tone="danger" />
+      )}
+      {job.type === 'request' && <Pill label={t('jobs.types.request')} />}
+      {visit?.state === 'open' && <VisitStatePill visit={visit} />}
+    </PillRow>
+  );
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { useJobVisits } from '@/features/visits';
+import { useWorkspace } from '@/services/workspace/hooks';
+import { useDisclosure } from '@/shared/hooks';
+
+import { filterJobsByPeriod } from '../utils/jobFilters';
+import { buildSectionedItems } from '../utils/jobSections';
+import { getMyJobSection, selectMyJobs } from '../utils/myJobs';
+import { useJobSearch } from './useJobSearch';
+import { useToday } from './useToday';
+import { useVisibleJobs } from './useVisibleJobs';
+
+export function useMyJobs() {
+  const { userId } = useWorkspace();
+  const visibleJobs = useVisibleJobs();
+  const visits = useJobVisits();
+  const today = useToday();
+  const searchField = useDisclosure();
+  const jobs = useMemo(
+    () => selectMyJobs(visibleJobs, visits, userId),
+    [visibleJobs, visits, userId],
+  );
+  const { query, setQuery, matchingJobs } = useJobSearch(jobs);
+
+  const items = useMemo(
+    () =>
+      buildSectionedItems(matchingJobs, job =>
+        getMyJobSection(job, visits.get(job.id), today),
+      ),
+    [matchingJobs, visits, today],
+  );
+
+  const counts = useMemo(
+    () => ({
+      today: filterJobsByPeriod(jobs, { kind: 'today' }, today).length,
+      overdue: jobs.filter(
+        job =>
+          getMyJobSection(job, visits.get(job.id), today).kind === 'overdue',
+      ).length,
+      thisWeek: filterJobsByPeriod(jobs, { kind: 'thisWeek' }, today).length,
+    }),
+    [jobs, visits, today],
+  );
+
+  function toggleSearch(): void {
+    setQuery('');
+    if (searchField.isOpen) {
+      searchField.close();
+    } else {
+      searchField.open();
+    }
+  }
+
+  const isSearching = searchField.isOpen;
+  return { today, items, counts, query, setQuery, isSearching, toggleSearch };
+}

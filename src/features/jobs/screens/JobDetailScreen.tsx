@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  type JobVisit,
+  JobVisitFooter,
+  JobVisitSections,
+} from '@/features/visits';
+import { CacheGate, getErrorMessage, StackScreen } from '@/features/workspace';
+import type { Building, Job } from '@/services/api/types';
+import { useWorkspace } from '@/services/workspace/hooks';
+import {
+  ActionMenu,
+  ErrorState,
+  InlineMessage,
+  RecordGoneState,
+  SectionHeader,
+  SkeletonList,
+  Text,
+} from '@/shared/components';
+import { useDisclosure } from '@/shared/hooks';
+import type { ScreenProps } from '@/shared/navigation/routes';
+
+import { AssigneeSheet } from '../components/AssigneeSheet';
+import { JobActs } from '../components/JobActs';
+import { JobAlerts } from '../components/JobAlerts';
+import { JobFacts } from '../components/JobFacts';
+import { JobPillRow } from '../components/JobPillRow';
+import { JobTimeTiles } from '../components/JobTimeTiles';
+import { useJobActions } from '../hooks/useJobActions';
+import { useJobDetail } from '../hooks/useJobDetail';
+import { isJobAwaitingWork } from '../utils/jobState';
+
+interface JobDetailProps {
+  job: Job;
+  building: Building | undefined;
+  visit: JobVisit | undefined;
+  isReassigned: boolean;
+}
+
+function JobDetail({ job, building, visit, isReassigned }: JobDetailProps) {
+  const { t } = useTranslation();
+  const { userId } = useWorkspace();
+  const { actions, assignment, onAssign, error } = useJobActions(job);
+  const menu = useDisclosure();
+  const title = t('jobs.jobWithNumber', { number: job.number });
+  const hasFooter =
+    visit !== undefined ||
+    (job.assigneeId === userId && isJobAwaitingWork(job));
+  return (
+    <StackScreen
+      title={title}
+      action={
+        actions.length > 0
+          ? {
+              icon: 'dots-horizontal',
+              label: t('common.moreActions'),
+              onPress: menu.open,
+            }
+          : undefined
+      }
+      error={error}
+      footer={hasFooter && <JobVisitFooter job={job} />}
+    >
+      <JobPillRow job={job} visit={visit} />
+      <Text role="heading" variant="title">
+        {job.title}
+      </Text>
+      {isReassigned && (
+        <InlineMessage tone="warning" message={t('jobs.detail.reassigned')} />
+      )}
+      <JobAlerts job={job} />
+      <JobTimeTiles job={job} />
+      <JobFacts job={job} building={building} onAssign={onAssign} />
+      {job.description !== '' && (
+        <>
+          <SectionHeader title={t('jobs.fields.description')} />
+          <Text selectable>{job.description}</Text>
+        </>
+      )}
+      <JobActs acts={job.acts} />
+      <JobVisitSections job={job} />
+      <ActionMenu
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={title}
+        actions={actions}
+      />
+      <AssigneeSheet assignment={assignment} />
+    </StackScreen>
+  );
+}
+
+export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
+  const { t } = useTranslation();
+  const { job, isGone, error, retry, ...detail } = useJobDetail(
+    route.params.jobId,
+  );
+  if (job) {
+    return <JobDetail job={job} {...detail} />;
+  }
+  return (
+    <StackScreen title={t('jobs.job')}>
+      <CacheGate>
+        {isGone && <RecordGoneState />}
+        {error && !isGone && (
+          <ErrorState message={getErrorMessage(error)} onRetry={retry} />
+        )}
+        {!error && <SkeletonList />}
+      </CacheGate>
+    </StackScreen>
+  );
+}

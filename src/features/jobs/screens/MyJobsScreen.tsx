@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/features/workspace';
+import { EmptyState, NoResultsState, SearchField } from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
+
+import { JobList } from '../components/JobList';
+import { useMyJobs } from '../hooks/useMyJobs';
+
+export function MyJobsScreen() {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormat();
+  const { today, items, counts, query, setQuery, isSearching, toggleSearch } =
+    useMyJobs();
+  return (
+    <TabScreen
+      title={t('workspace.tabs.MyJobsTab')}
+      subtitle={formatLongDate(today)}
+      action={{
+        icon: isSearching ? 'close' : 'magnify',
+        label: t(isSearching ? 'jobs.closeSearch' : 'jobs.search'),
+        onPress: toggleSearch,
+      }}
+      counts={[
+        { label: t('jobs.periods.today'), count: counts.today },
+        { label: t('jobs.counts.overdue'), count: counts.overdue },
+        { label: t('jobs.periods.thisWeek'), count: counts.thisWeek },
+      ]}
+      toolbar={
+        isSearching && (
+          <SearchField
+            label={t('jobs.search')}
+            value={query}
+            onChangeText={setQuery}
+            autoFocus
+          />
+        )
+      }
+      isScrollable={false}
+    >
+      <JobList
+        items={items}
+        hasAssignees={false}
+        empty={
+          query.trim() ? (
+            <NoResultsState query={query} onClear={() => setQuery('')} />
+          ) : (
+            <EmptyState
+              icon="clipboard-check-outline"
+              title={t('jobs.emptyMyJobs.title')}
+              message={t('jobs.emptyMyJobs.message')}
+            />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}
