@@ -45,6 +45,11 @@ export function SignaturePad({
     event.currentTarget.setPointerCapture(event.pointerId);
     contextRef.current ??= createContext(event.currentTarget);
     contextRef.current.beginPath();
+    // A tap draws a dot, as on the phone, so that no reported image is blank.
+    contextRef.current.moveTo(
+      event.nativeEvent.offsetX - 1,
+      event.nativeEvent.offsetY,
+    );
     extendStroke(event);
   }
 

@@ -5,6 +5,12 @@ import { JobDetailScreen, JobFormScreen, JobListScreen } from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
 import { UploadsScreen } from '@/features/uploads';
+import {
+  ActScreen,
+  ChecklistScreen,
+  SignatureScreen,
+  VisitAttachmentsScreen,
+} from '@/features/visits';
 import type { RootStackParamList } from '@/shared/navigation/routes';
 
 import { HomeTabs } from './HomeTabs';
@@ -14,6 +20,15 @@ export const Stack = createNativeStackNavigator<RootStackParamList>();
 export const signedInScreens = (
   <>
     <Stack.Screen name="Home" component={HomeTabs} />
+    <Stack.Screen name="Checklist" component={ChecklistScreen} />
+    <Stack.Screen name="VisitAttachments" component={VisitAttachmentsScreen} />
+    <Stack.Screen name="Act" component={ActScreen} />
+    <Stack.Screen
+      name="Signature"
+      component={SignatureScreen}
+      // On iOS, a stroke to the right would be a swipe back.
+      options={{ gestureEnabled: false }}
+    />
     <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
     <Stack.Screen name="PdfDocument" component={PdfDocumentScreen} />
     <Stack.Screen name="ActReview" component={ActReviewScreen} />

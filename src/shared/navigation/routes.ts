@@ -40,7 +40,11 @@ export type RootStackParamList = {
   JobDetail: { jobId: string };
   JobForm: { jobId?: string; buildingId?: string } | undefined;
 
-  Checklist: { visitId: string };
+  Checklist: {
+    visitId: string;
+    highlightsIncomplete?: boolean;
+    scrollRequest?: { id: string; answerIndex: number };
+  };
   VisitAttachments: { visitId: string };
   Act: { visitId: string };
   Signature: { visitId: string };

@@ -19,7 +19,7 @@ export function useCorrectVisit(): (visitId: string) => Promise<void> {
     }
     try {
       await outbox.discardFailedItem(visitId);
-      navigation.navigate('Checklist', { visitId });
+      navigation.navigate('Checklist', { visitId }, { pop: true });
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
     }

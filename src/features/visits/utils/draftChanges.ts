@@ -1,3 +1,5 @@
+import { max } from 'date-fns';
+
 import type {
   DraftAnswer,
   DraftMaterial,
@@ -77,5 +79,14 @@ export function removeMaterial(materialId: string): DraftChange {
   return draft => ({
     ...draft,
     materials: draft.materials.filter(({ id }) => id !== materialId),
+  });
+}
+
+/** The closing time never precedes the start, even after the phone's clock is set back. */
+export function signDraft(png: string, now: Date): DraftChange {
+  return draft => ({
+    ...draft,
+    signature: { png, signedAt: max([now, draft.startedAt]).toISOString() },
+    pdfRemoteKey: null,
   });
 }

@@ -4,13 +4,13 @@ import { createWriteRequest } from '../writeRequest';
 
 export function fetchVisit(api: ApiClient, visitId: string): Promise<Visit> {
   return readData(
-    api.GET('/visits/{visit_id}', { params: { path: { visit_id: visitId } } }),
+    api.GET('/visits/{id}', { params: { path: { id: visitId } } }),
   );
 }
 
 export function buildStartVisitRequest(jobId: string) {
-  return createWriteRequest('post', '/jobs/{job_id}/start', {
-    path: { job_id: jobId },
+  return createWriteRequest('post', '/jobs/{id}/start', {
+    path: { id: jobId },
   });
 }
 
@@ -22,8 +22,8 @@ export function buildAddJobPhotosRequest(
   jobId: string,
   photos: Schemas['PhotoInput'][],
 ) {
-  return createWriteRequest('post', '/jobs/{job_id}/photos', {
-    path: { job_id: jobId },
+  return createWriteRequest('post', '/jobs/{id}/photos', {
+    path: { id: jobId },
     body: { photos },
   });
 }

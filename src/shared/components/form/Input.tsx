@@ -10,6 +10,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label. `FieldFrame` draws the visible one. */
   label: string;
   hasError?: boolean;
+  /** A multiline input that starts at the height of one line. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -26,6 +28,7 @@ const styles = StyleSheet.create({
 export function Input({
   label,
   hasError,
+  isCompact = false,
   leading,
   trailing,
   onFocus,
@@ -58,7 +61,7 @@ export function Input({
           styles.input,
           tw.style(
             'min-h-12 min-w-0 flex-1 p-3 text-foreground',
-            props.multiline && 'min-h-24',
+            props.multiline && !isCompact && 'min-h-24',
           ),
         ]}
         {...props}

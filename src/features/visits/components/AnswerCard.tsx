@@ -1,0 +1,109 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { limits } from '@/services/api/generated/limits';
+import type { DraftAnswer } from '@/services/drafts/types';
+import { Card, IconButton, Input, Text, TextButton } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+import { useDraftValue } from '../hooks/useDraft';
+import { useEditDraft } from '../hooks/useEditDraft';
+import { isAnswerComplete } from '../utils/checklist';
+import { sanitizeText, updateAnswer } from '../utils/draftChanges';
+import { ReadingInput } from './ReadingInput';
+import { ResultButtons } from './ResultButtons';
+
+interface AnswerCardProps {
+  visitId: string;
+  answerIndex: number;
+  highlightsIncomplete: boolean;
+  onAddPhoto(): void;
+}
+
+/** Subscribes to its own answer, so that a tap re-renders one card. */
+export const AnswerCard = memo(function AnswerCardContent({
+  visitId,
+  answerIndex,
+  highlightsIncomplete,
+  onAddPhoto,
+}: AnswerCardProps) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const editDraft = useEditDraft(visitId);
+  const answer = useDraftValue(visitId, draft => draft.answers[answerIndex]);
+  const [isCommenting, setIsCommenting] = useRecyclingState(false, [
+    answerIndex,
+  ]);
+  if (!answer) {
+    return null;
+  }
+  const showsComment =
+    isCommenting || answer.comment !== '' || answer.result === 'fault';
+
+  function changeAnswer(changes: Partial<DraftAnswer>): void {
+    editDraft(updateAnswer(answerIndex, changes));
+  }
+
+  // The inputs' keys keep a recycled card from passing its focus to another answer.
+  return (
+    <Card
+      hasError={highlightsIncomplete && !isAnswerComplete(answer)}
+      style={tw`gap-2`}
+    >
+      <View style={tw`min-h-7 flex-row items-center gap-3`}>
+        <Text variant="label" style={tw`flex-1`}>
+          {answer.text}
+        </Text>
+        {!showsComment && (
+          <TextButton
+            icon="comment-plus-outline"
+            label={t('visits.checklist.comment')}
+            onPress={() => setIsCommenting(true)}
+          />
+        )}
+      </View>
+      <ResultButtons
+        label={answer.text}
+        value={answer.result}
+        onChange={result => changeAnswer({ result })}
+      />
+      {highlightsIncomplete && answer.result === null && (
+        <Text variant="secondaryStrong" color="danger">
+          {t('visits.checklist.resultNeeded')}
+        </Text>
+      )}
+      {answer.needsReading && (
+        <ReadingInput
+          key={`reading-${answerIndex}`}
+          visitId={visitId}
+          answer={answer}
+          reportsEmpty={highlightsIncomplete}
+          onChange={readingText => changeAnswer({ readingText })}
+        />
+      )}
+      {showsComment && (
+        <Input
+          key={`comment-${answerIndex}`}
+          label={t('visits.checklist.commentLabel', { item: answer.text })}
+          placeholder={t('visits.checklist.commentPlaceholder')}
+          value={answer.comment}
+          maxLength={limits.maxCommentLength}
+          multiline
+          isCompact
+          autoFocus={isCommenting}
+          onFocus={() => setIsCommenting(true)}
+          onChangeText={text => changeAnswer({ comment: sanitizeText(text) })}
+          trailing={
+            <IconButton
+              icon="camera-plus-outline"
+              label={t('media.addPhoto')}
+              onPress={onAddPhoto}
+            />
+          }
+        />
+      )}
+    </Card>
+  );
+});

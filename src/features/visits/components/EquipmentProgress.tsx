@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
+import { IconButton, Pill } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+import { useDraftValue } from '../hooks/useDraft';
+import { useEditDraft } from '../hooks/useEditDraft';
+import { countCompleteAnswers } from '../utils/checklist';
+import type { EquipmentRow } from '../utils/checklistRows';
+import { markUnansweredOk } from '../utils/draftChanges';
+import { EquipmentHeader } from './EquipmentHeader';
+
+interface EquipmentProgressProps {
+  visitId: string;
+  row: EquipmentRow;
+}
+
+export function EquipmentProgress({ visitId, row }: EquipmentProgressProps) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const editDraft = useEditDraft(visitId);
+  const endIndex = row.answerIndex + row.answerCount;
+  const getAnswers = (draft: VisitDraft): DraftAnswer[] =>
+    draft.answers.slice(row.answerIndex, endIndex);
+  const checkedCount = useDraftValue(visitId, draft =>
+    countCompleteAnswers(getAnswers(draft)),
+  );
+  const hasUnanswered = useDraftValue(visitId, draft =>
+    getAnswers(draft).some(answer => answer.result === null),
+  );
+  const isComplete = checkedCount === row.answerCount;
+  return (
+    <EquipmentHeader
+      equipment={row.equipment}
+      trailing={
+        <View style={tw`min-h-12 flex-row items-center`}>
+          {hasUnanswered && (
+            <IconButton
+              icon="check-all"
+              label={t('visits.checklist.markRestOk')}
+              onPress={() =>
+                editDraft(markUnansweredOk(row.answerIndex, endIndex))
+              }
+            />
+          )}
+          <Pill
+            label={t('visits.checkedShort', {
+              checked: checkedCount,
+              total: row.answerCount,
+            })}
+            tone={isComplete ? 'success' : 'neutral'}
+            icon={isComplete ? 'check' : undefined}
+          />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { useRequest } from '@/features/workspace';
+import { useDevice } from '@/services/device/DeviceContext';
+import type { VisitDraft } from '@/services/drafts/types';
+import { useWorkspace } from '@/services/workspace/hooks';
+import { useToast } from '@/shared/components';
+
+import { ensureActPdf } from '../utils/actPdf';
+import {
+  buildCloseWrite,
+  type CloseBlocker,
+  findCloseBlocker,
+  getActNumber,
+} from '../utils/closing';
+import { sanitizeText } from '../utils/draftChanges';
+import { useEditDraft } from './useEditDraft';
+import { useVisitNavigation } from './useVisitNavigation';
+
+type ActTextField = 'workSummary' | 'clientRemarks' | 'signerName';
+
+export function useAct(draft: VisitDraft) {
+  const visitId = draft.id;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { drafts, media, outbox, sync } = useWorkspace();
+  const { files, images, pdf } = useDevice();
+  const showToast = useToast();
+  const editDraft = useEditDraft(visitId);
+  const { openAnswer, leaveVisit } = useVisitNavigation(visitId);
+  const { run, isBusy, error } = useRequest();
+  const scrollRef = useRef<ScrollView>(null);
+  const [reportedKind, setReportedKind] = useState<CloseBlocker['kind']>();
+  const pdfServices = { drafts, media, files, images, pdf };
+  const blocker = findCloseBlocker(draft);
+
+  function reportBlocker(closeBlocker: CloseBlocker): void {
+    if (closeBlocker.kind === 'answer') {
+      openAnswer(closeBlocker.answerIndex, true);
+    } else {
+      setReportedKind(closeBlocker.kind);
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  function changeText(field: ActTextField, text: string): void {
+    editDraft(latestDraft => ({ ...latestDraft, [field]: sanitizeText(text) }));
+  }
+
+  /** The signature comes last, because any later change would remove it. */
+  function openSignaturePad(): void {
+    Keyboard.dismiss();
+    if (blocker && blocker.kind !== 'signature') {
+      reportBlocker(blocker);
+    } else {
+      navigation.navigate('Signature', { visitId });
+    }
+  }
+
+  async function previewPdf(): Promise<void> {
+    if (blocker?.kind === 'answer') {
+      reportBlocker(blocker);
+      return;
+    }
+    const result = await run(() => ensureActPdf(pdfServices, draft));
+    if (result && navigation.isFocused()) {
+      navigation.navigate('PdfDocument', {
+        remoteKey: result.data,
+        title: t('visits.act.documentTitle', { number: getActNumber(draft) }),
+      });
+    }
+  }
+
+  /** Resolves to false when an edit during the rendering removed the signature. */
+  async function queueVisit(): Promise<boolean> {
+    await ensureActPdf(pdfServices, draft);
+    await drafts.flush();
+    const signedDraft = drafts.getDraft(visitId);
+    if (!signedDraft?.pdfRemoteKey) {
+      return false;
+    }
+    await outbox.enqueue(buildCloseWrite(signedDraft), visitId);
+    return true;
+  }
+
+  async function closeVisit(): Promise<void> {
+    if (blocker) {
+      reportBlocker(blocker);
+      return;
+    }
+    if ((await run(queueVisit))?.data) {
+      if (sync.status.getValue().isOffline) {
+        showToast(t('visits.act.closedOffline'), 'queued');
+      } else {
+        showToast(t('visits.act.closed'));
+      }
+      leaveVisit();
+    }
+  }
+
+  return {
+    scrollRef,
+    /** The reported requirement, for as long as it is unmet. */
+    errorKind: blocker?.kind === reportedKind ? reportedKind : undefined,
+    isBusy,
+    error,
+    changeText,
+    openSignaturePad,
+    previewPdf,
+    closeVisit,
+  };
+}

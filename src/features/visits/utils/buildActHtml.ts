@@ -1,0 +1,220 @@
+import type { TFunction } from 'i18next';
+
+import { i18n } from '@/i18n';
+import { isLanguageCode } from '@/i18n/locales';
+import { resolveLocale } from '@/i18n/resolveLocale';
+import type { Company } from '@/services/api/types';
+import type { VisitDraft } from '@/services/drafts/types';
+import { createFormatter } from '@/shared/utils/formatter';
+import { joinDetails } from '@/shared/utils/text';
+
+import { ACT_CSS } from './actStyles';
+import {
+  type Answer,
+  getEquipmentName,
+  getShownReading,
+  groupAnswers,
+} from './checklist';
+import { getActNumber, toAnswer } from './closing';
+import { type Html, markup } from './html';
+
+const PHOTOS_PER_ROW = 4;
+
+type ActFormat = ReturnType<typeof createActFormat>;
+
+/** The act follows the company's language and time zone, not the phone's. */
+function createActFormat(company: Company, now: Date) {
+  const { language, locale } = resolveLocale(
+    [],
+    isLanguageCode(company.language) ? company.language : null,
+  );
+  const t = i18n.getFixedT(language);
+  const { timeZone } = company;
+  const { formatDateWith, formatDecimal } = createFormatter({
+    locale,
+    uses24HourClock: true,
+    now,
+    t,
+  });
+  return {
+    t,
+    language,
+    formatDecimal,
+    formatDate: (instant: string) =>
+      formatDateWith(instant, {
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+        timeZone,
+      }),
+    formatTime: (instant: string) =>
+      formatDateWith(instant, {
+        hour: '2-digit',
+        minute: '2-digit',
+        hourCycle: 'h23',
+        timeZone,
+      }),
+  };
+}
+
+function formatDateTime(instant: string, format: ActFormat): string {
+  return `${format.formatDate(instant)}, ${format.formatTime(instant)}`;
+}
+
+function formatPeriod(start: string, end: string, format: ActFormat): string {
+  return format.formatDate(start) === format.formatDate(end)
+    ? `${format.formatTime(start)}–${format.formatTime(end)}`
+    : `${formatDateTime(start, format)} – ${formatDateTime(end, format)}`;
+}
+
+function renderFact(label: string, value: string, detail = ''): Html {
+  return markup`<div class="fact">
+    <p class="muted">${label}</p><p><b>${value}</b></p><p>${detail}</p>
+  </div>`;
+}
+
+function renderTextSection(title: string, text: string): Html | false {
+  return (
+    text.trim() !== '' &&
+    markup`<h2>${title}</h2><p class="text">${text.trim()}</p>`
+  );
+}
+
+function renderEquipment(answer: Answer, t: TFunction): Html {
+  const serial = answer.equipmentSerial;
+  return markup`<p>${getEquipmentName(answer, t)}</p>
+    ${serial !== null && markup`<p class="serial muted">${t('visits.serial', { serial })}</p>`}`;
+}
+
+function renderAnswerRow(
+  answer: Answer,
+  isFirstOfGroup: boolean,
+  { t, formatDecimal }: ActFormat,
+): Html {
+  const reading = getShownReading(answer);
+  const value = joinDetails(
+    reading !== null && formatDecimal(reading, answer.unit),
+    t(`visits.results.${answer.result}`),
+  );
+  return markup`<tr>
+    <td>${isFirstOfGroup && renderEquipment(answer, t)}</td>
+    <td><p>${answer.text}</p><p class="comment text">${answer.comment}</p></td>
+    <td class="value ${answer.result}">${value}</td>
+  </tr>`;
+}
+
+function renderChecklist(answers: Answer[], format: ActFormat): Html {
+  const { t } = format;
+  const rows = groupAnswers(answers).map(group =>
+    group.answers.map((answer, index) =>
+      renderAnswerRow(answer, index === 0, format),
+    ),
+  );
+  return markup`<h2>${t('visits.steps.Checklist')}</h2>
+    <table>
+      <thead><tr>
+        <th class="equipment">${t('visits.document.equipment')}</th>
+        <th>${t('visits.document.check')}</th>
+        <th class="value">${t('visits.document.result')}</th>
+      </tr></thead>
+      <tbody>${rows}</tbody>
+    </table>`;
+}
+
+function renderMaterials(
+  { materials }: VisitDraft,
+  { t, formatDecimal }: ActFormat,
+): Html {
+  const rows = materials.map(
+    ({ name, quantity, unit }) =>
+      markup`<tr><td>${name}</td><td class="value">${formatDecimal(quantity, unit)}</td></tr>`,
+  );
+  return markup`<h2>${t('visits.materials.title')}</h2>
+    <table>
+      <thead><tr>
+        <th>${t('visits.materials.name')}</th>
+        <th class="value">${t('visits.materials.quantity')}</th>
+      </tr></thead>
+      <tbody>${rows}</tbody>
+    </table>`;
+}
+
+function renderPhotos(thumbnails: (string | null)[], t: TFunction): Html {
+  const tiles = thumbnails.map(dataUri =>
+    dataUri
+      ? markup`<img class="photo" alt="" src="${dataUri}">`
+      : markup`<p class="photo muted">${t('visits.document.photoAttached')}</p>`,
+  );
+  const rows: Html[] = [];
+  for (let index = 0; index < tiles.length; index += PHOTOS_PER_ROW) {
+    const rowTiles = tiles.slice(index, index + PHOTOS_PER_ROW);
+    rows.push(markup`<div class="photos">${rowTiles}</div>`);
+  }
+  return markup`<h2>${t('visits.photos.title')}</h2>${rows}`;
+}
+
+function renderSignature(
+  { signature, signerName }: VisitDraft,
+  format: ActFormat,
+): Html {
+  const { t } = format;
+  const name = signerName.trim();
+  const status = signature
+    ? t('visits.document.signedAt', {
+        time: formatDateTime(signature.signedAt, format),
+      })
+    : t('visits.document.unsigned');
+  return markup`<div class="signature">
+    <p>${t('visits.act.confirmation')}</p>
+    <div class="ink">${signature && markup`<img alt="" src="${signature.png}">`}</div>
+    <p><b>${name && t('visits.document.signer', { name })}</b></p>
+    <p class="muted">${status}</p>
+  </div>`;
+}
+
+export interface ActContent {
+  /** Its checklist must be complete. */
+  draft: VisitDraft;
+  /** A data URI for each photo, or null where the file is not on this phone. */
+  thumbnails: (string | null)[];
+  /** The end of the visit in an unsigned preview. */
+  now: Date;
+}
+
+/** Returns the act as a self-contained A4 document. */
+export function buildActHtml({ draft, thumbnails, now }: ActContent): string {
+  const { job, building, company } = draft;
+  const format = createActFormat(company, now);
+  const { t } = format;
+  const number = getActNumber(draft);
+  const closedAt = draft.signature?.signedAt ?? now.toISOString();
+  return markup`<!DOCTYPE html>
+<html lang="${format.language}">
+<head>
+  <meta charset="utf-8">
+  <title>${t('visits.act.documentTitle', { number })}</title>
+  <style>${{ markup: ACT_CSS }}</style>
+</head>
+<body>
+  <header>
+    <div>
+      <h1>${t('visits.document.title')}</h1>
+      <p>${joinDetails(t('visits.document.number', { number }), format.formatDate(closedAt))}</p>
+    </div>
+    <p class="company">${company.name}</p>
+  </header>
+  <div class="facts">
+    ${renderFact(t('visits.document.building'), building.name, building.address)}
+    ${renderFact(t('visits.document.job', { number: job.number }), job.title)}
+    ${renderFact(t('visits.document.technician'), draft.technicianName)}
+    ${renderFact(t('visits.document.onSite'), formatPeriod(draft.startedAt, closedAt, format))}
+  </div>
+  ${renderTextSection(t('visits.act.workSummary'), draft.workSummary)}
+  ${draft.answers.length > 0 && renderChecklist(draft.answers.map(toAnswer), format)}
+  ${draft.materials.length > 0 && renderMaterials(draft, format)}
+  ${thumbnails.length > 0 && renderPhotos(thumbnails, t)}
+  ${renderTextSection(t('visits.act.clientRemarks'), draft.clientRemarks)}
+  ${renderSignature(draft, format)}
+</body>
+</html>`.markup;
+}
