@@ -1,10 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ActReviewScreen } from '@/features/acts';
+import {
+  BookEntryFormScreen,
+  BuildingDetailScreen,
+  BuildingFormScreen,
+  BuildingsScreen,
+  MyTableScreen,
+} from '@/features/buildings';
+import { CompanySettingsScreen } from '@/features/company';
+import { DepartmentsScreen } from '@/features/departments';
 import { JobDetailScreen, JobFormScreen, JobListScreen } from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
+import { TemplateFormScreen, TemplatesScreen } from '@/features/templates';
 import { UploadsScreen } from '@/features/uploads';
+import {
+  ChangePasswordScreen,
+  ProfileScreen,
+  UserFormScreen,
+  UsersScreen,
+} from '@/features/users';
 import {
   ActScreen,
   ChecklistScreen,
@@ -37,5 +53,18 @@ export const signedInScreens = (
     <Stack.Screen name="JobList" component={JobListScreen} />
     <Stack.Screen name="JobDetail" component={JobDetailScreen} />
     <Stack.Screen name="JobForm" component={JobFormScreen} />
+    <Stack.Screen name="Buildings" component={BuildingsScreen} />
+    <Stack.Screen name="MyTable" component={MyTableScreen} />
+    <Stack.Screen name="BuildingDetail" component={BuildingDetailScreen} />
+    <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
+    <Stack.Screen name="BookEntryForm" component={BookEntryFormScreen} />
+    <Stack.Screen name="Templates" component={TemplatesScreen} />
+    <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+    <Stack.Screen name="Users" component={UsersScreen} />
+    <Stack.Screen name="UserForm" component={UserFormScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="Departments" component={DepartmentsScreen} />
+    <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
   </>
 );

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ApprovalsScreen, useUndecidedActCount } from '@/features/acts';
+import { BuildingsScreen, MyTableScreen } from '@/features/buildings';
 import { JobsScreen, MyJobsScreen } from '@/features/jobs';
 import { MenuScreen } from '@/features/more';
 import { NoticesScreen } from '@/features/notices';
@@ -11,6 +12,8 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   NoticesTab: NoticesScreen,
   JobsTab: JobsScreen,
   MyJobsTab: MyJobsScreen,
+  BuildingsTab: BuildingsScreen,
+  MyTableTab: MyTableScreen,
   MoreTab: MenuScreen,
 };
 

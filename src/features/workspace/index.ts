@@ -1,16 +1,19 @@
 export { CachedList } from './components/CachedList';
 export { CacheGate } from './components/CacheGate';
 export { DateTimeField } from './components/DateTimeField';
+export { MissingRecordScreen } from './components/MissingRecordScreen';
 export { PagedList } from './components/PagedList';
 export { QueuedPill } from './components/QueuedPill';
 export { StackScreen } from './components/StackScreen';
 export { TabScreen } from './components/TabScreen';
 export { QUANTITY_RULES, READING_RULES } from './constants/decimalRules';
 export { MANAGER_ROLES, type TabName, TABS_BY_ROLE } from './constants/roles';
+export { useDeleteRecord } from './hooks/useDeleteRecord';
 export { useEditableRecord } from './hooks/useEditableRecord';
 export { useIsManager } from './hooks/useIsManager';
 export { type RecordEdit, useRecordForm } from './hooks/useRecordForm';
 export { useRequest } from './hooks/useRequest';
+export { useSortedRecords } from './hooks/useSortedRecords';
 export { useSubmit } from './hooks/useSubmit';
 export {
   UnreadNoticeCountContext,

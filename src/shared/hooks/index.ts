@@ -1,5 +1,6 @@
 export * from './useAnnouncement';
 export * from './useDisclosure';
 export * from './useFormat';
+export * from './useListEditor';
 export * from './useNow';
 export * from './useUnsavedChangesGuard';

@@ -28,6 +28,7 @@ export type RootStackParamList = {
   Buildings: undefined;
   MyTable: undefined;
   BuildingDetail: { buildingId: string };
+  BookEntryForm: { buildingId: string };
   BuildingForm: { buildingId?: string } | undefined;
 
   Templates: undefined;

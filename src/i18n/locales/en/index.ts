@@ -1,6 +1,9 @@
 import acts from './acts.json';
 import auth from './auth.json';
+import buildings from './buildings.json';
 import common from './common.json';
+import company from './company.json';
+import departments from './departments.json';
 import device from './device.json';
 import errors from './errors.json';
 import jobs from './jobs.json';
@@ -8,7 +11,9 @@ import media from './media.json';
 import more from './more.json';
 import notices from './notices.json';
 import reminders from './reminders.json';
+import templates from './templates.json';
 import uploads from './uploads.json';
+import users from './users.json';
 import visits from './visits.json';
 import workspace from './workspace.json';
 import writeActions from './writeActions.json';
@@ -16,7 +21,10 @@ import writeActions from './writeActions.json';
 export const en = {
   acts,
   auth,
+  buildings,
   common,
+  company,
+  departments,
   device,
   errors,
   jobs,
@@ -24,7 +32,9 @@ export const en = {
   more,
   notices,
   reminders,
+  templates,
   uploads,
+  users,
   visits,
   workspace,
   writeActions,

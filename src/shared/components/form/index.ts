@@ -1,4 +1,5 @@
 export * from './DecimalField';
+export * from './EquipmentKindField';
 export * from './FieldFrame';
 export * from './Input';
 export * from './PickerField';

@@ -4,6 +4,7 @@ export * from './ButtonRow';
 export * from './Card';
 export * from './CountBadge';
 export * from './CountTile';
+export * from './DetailRow';
 export * from './Fab';
 export * from './Icon';
 export * from './IconButton';

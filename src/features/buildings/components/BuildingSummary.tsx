@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOpenJobCounts } from '@/features/jobs';
+import { QueuedPill } from '@/features/workspace';
+import type { Building } from '@/services/api/types';
+import { Pill, PillRow, Text, Touchable } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+export function BuildingSummary({ building }: { building: Building }) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const openJobCount = useOpenJobCounts().get(building.id) ?? 0;
+  const openJobsLabel = t('buildings.openJobs', { count: openJobCount });
+  return (
+    <View style={tw`gap-2 pb-0.5`}>
+      <View>
+        <Text role="heading" variant="title">
+          {building.name}
+        </Text>
+        <Text color="muted" selectable>
+          {building.address}
+        </Text>
+      </View>
+      <PillRow>
+        {openJobCount > 0 ? (
+          <Touchable
+            aria-label={openJobsLabel}
+            onPress={() =>
+              navigation.navigate('JobList', { buildingId: building.id })
+            }
+            style={tw`-my-3 justify-center`}
+          >
+            <Pill
+              label={openJobsLabel}
+              tone="info"
+              icon="clipboard-text-outline"
+            />
+          </Touchable>
+        ) : (
+          <Pill
+            label={building.archived ? t('buildings.archived') : openJobsLabel}
+          />
+        )}
+        <QueuedPill recordId={building.id} />
+      </PillRow>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+export { BookEntryFormScreen } from './screens/BookEntryFormScreen';
+export { BuildingDetailScreen } from './screens/BuildingDetailScreen';
+export { BuildingFormScreen } from './screens/BuildingFormScreen';
+export { BuildingsScreen } from './screens/BuildingsScreen';
+export { MyTableScreen } from './screens/MyTableScreen';

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen, useIsManager } from '@/features/workspace';
+import { EmptyState, SearchField, Segments } from '@/shared/components';
+
+import { BuildingList } from '../components/BuildingList';
+import { useCompanyBuildings } from '../hooks/useBuildingList';
+
+export function BuildingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isManager = useIsManager();
+  const { search, isArchived, setIsArchived } = useCompanyBuildings();
+  const createAction = isManager
+    ? {
+        label: t('buildings.form.createTitle'),
+        onPress: () => navigation.navigate('BuildingForm'),
+      }
+    : undefined;
+
+  return (
+    <TabScreen
+      title={t('buildings.title')}
+      isScrollable={false}
+      fab={isArchived ? undefined : createAction}
+      toolbar={
+        <>
+          <SearchField
+            label={t('buildings.search')}
+            value={search.query}
+            onChangeText={search.setQuery}
+          />
+          <Segments
+            label={t('buildings.filter')}
+            options={[
+              { value: 'active', label: t('buildings.active') },
+              { value: 'archived', label: t('buildings.archived') },
+            ]}
+            value={isArchived ? 'archived' : 'active'}
+            onChange={value => setIsArchived(value === 'archived')}
+          />
+        </>
+      }
+    >
+      <BuildingList
+        search={search}
+        empty={
+          isArchived ? (
+            <EmptyState
+              icon="archive-outline"
+              tone="neutral"
+              title={t('buildings.emptyArchive.title')}
+              message={t('buildings.emptyArchive.message')}
+            />
+          ) : (
+            <EmptyState
+              icon="office-building-outline"
+              title={t('buildings.empty.title')}
+              message={t(
+                isManager
+                  ? 'buildings.empty.managerMessage'
+                  : 'buildings.empty.message',
+              )}
+              action={
+                createAction && {
+                  ...createAction,
+                  label: t('buildings.empty.action'),
+                }
+              }
+            />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

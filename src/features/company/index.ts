@@ -1,0 +1,1 @@
+export { CompanySettingsScreen } from './screens/CompanySettingsScreen';

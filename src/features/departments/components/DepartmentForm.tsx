@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Department } from '@/services/api/types';
+import { Button, SheetActions, TextField } from '@/shared/components';
+
+import { useDepartmentForm } from '../hooks/useDepartmentForm';
+
+interface DepartmentFormProps {
+  department: Department | undefined;
+  onClose(): void;
+}
+
+export function DepartmentForm({ department, onClose }: DepartmentFormProps) {
+  const { t } = useTranslation();
+  const { form, save, deleteDepartment, isBusy, error } = useDepartmentForm(
+    department,
+    onClose,
+  );
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('departments.name')}
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <SheetActions
+        submitLabel={t('common.save')}
+        onSubmit={save}
+        onCancel={onClose}
+        isBusy={isBusy}
+        error={error}
+      />
+      {department && (
+        <Button
+          label={t('departments.delete.action')}
+          variant="danger"
+          onPress={() => deleteDepartment(department)}
+        />
+      )}
+    </>
+  );
+}

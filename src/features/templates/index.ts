@@ -1,0 +1,2 @@
+export { TemplateFormScreen } from './screens/TemplateFormScreen';
+export { TemplatesScreen } from './screens/TemplatesScreen';

@@ -1,0 +1,85 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  MissingRecordScreen,
+  StackScreen,
+  useEditableRecord,
+} from '@/features/workspace';
+import { limits } from '@/services/api/generated/limits';
+import type { User } from '@/services/api/types';
+import { useClaims } from '@/services/workspace/hooks';
+import { Button, InlineMessage, PasswordField } from '@/shared/components';
+import type { ScreenProps } from '@/shared/navigation/routes';
+
+import { AccountActions } from '../components/AccountActions';
+import { ConnectionNotice } from '../components/ConnectionNotice';
+import { UserFields } from '../components/UserFields';
+import { useEditUserForm } from '../hooks/useEditUserForm';
+import { useNewUserForm } from '../hooks/useNewUserForm';
+
+function NewUserForm() {
+  const { t } = useTranslation();
+  const { form, save, isBusy, error } = useNewUserForm();
+  return (
+    <StackScreen
+      title={t('users.form.createTitle')}
+      error={error}
+      footer={
+        <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
+      }
+    >
+      <ConnectionNotice />
+      <FormProvider {...form}>
+        <UserFields />
+      </FormProvider>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('users.password.label')}
+        hint={t('users.password.issueHint', { min: limits.minPasswordLength })}
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={() => save()}
+      />
+    </StackScreen>
+  );
+}
+
+function EditUserForm({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const { userId } = useClaims();
+  const { form, save, isBusy, error } = useEditUserForm(user);
+  return (
+    <StackScreen
+      title={t('users.form.editTitle')}
+      error={error}
+      footer={
+        <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
+      }
+    >
+      <InlineMessage
+        tone="warning"
+        message={user.active ? null : t('users.disabledMessage')}
+      />
+      <FormProvider {...form}>
+        <UserFields />
+      </FormProvider>
+      {user.id !== userId && <AccountActions user={user} />}
+    </StackScreen>
+  );
+}
+
+export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
+  const { t } = useTranslation();
+  const userId = route.params?.userId;
+  const user = useEditableRecord('users', userId);
+  if (!userId) {
+    return <NewUserForm />;
+  }
+  return user ? (
+    <EditUserForm user={user} />
+  ) : (
+    <MissingRecordScreen title={t('users.form.editTitle')} />
+  );
+}
