@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
+from pydantic import Field
 
 from plantroom.acts import service
 from plantroom.acts.schemas import ActDecisionCreate, ActPage, ActStatus
@@ -17,6 +18,7 @@ router = create_router("acts")
 
 class ActQuery(PageQuery):
     status: ActStatus | None = None
+    decided: bool = Field(default=False, description="Leave out the acts that await a decision.")
 
 
 @router.get("/acts")
@@ -24,7 +26,9 @@ async def list_acts(
     actor: AnyActor, session: ReadSession, query: Annotated[ActQuery, Query()]
 ) -> ActPage:
     """Acts, the most recently closed first."""
-    return await service.list_acts(session, actor=actor, status=query.status, query=query)
+    return await service.list_acts(
+        session, actor=actor, status=query.status, is_decided_only=query.decided, query=query
+    )
 
 
 @router.get("/buildings/{id}/history")

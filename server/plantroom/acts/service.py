@@ -46,11 +46,18 @@ async def _fetch_act_page(
 
 
 async def list_acts(
-    session: AsyncSession, *, actor: Actor, status: ActStatus | None, query: PageQuery
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    status: ActStatus | None,
+    is_decided_only: bool,
+    query: PageQuery,
 ) -> ActPage:
     statement = select_visible_acts(actor)
     if status:
         statement = statement.where(Act.status == status)
+    if is_decided_only:
+        statement = statement.where(Act.status != ActStatus.SUBMITTED)
     return await _fetch_act_page(session, actor=actor, statement=statement, query=query)
 
 
