@@ -9,21 +9,16 @@ import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
-import { ACT_STATUS_TONES } from '../constants/actStatuses';
 import type { ActListing } from '../utils/actListings';
 import { findQueuedDecision } from '../utils/decisions';
 import { ActCountPills } from './ActCountPills';
+import { ActStatusPill } from './ActStatusPill';
 
 function ActStatePill({ act }: { act: ActListing }) {
   const { t } = useTranslation();
   const queuedDecision = findQueuedDecision(useOutboxItems(), act.id);
   if (act.status !== 'submitted') {
-    return (
-      <Pill
-        label={t(`acts.statuses.${act.status}`)}
-        tone={ACT_STATUS_TONES[act.status]}
-      />
-    );
+    return <ActStatusPill status={act.status} />;
   }
   if (queuedDecision) {
     return (

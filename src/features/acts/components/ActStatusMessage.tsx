@@ -33,11 +33,12 @@ export function ActStatusMessage({ act }: { act: ActSummary }) {
     );
   }
   if (act.conflictReason) {
+    const reason = t(`acts.conflictReasons.${act.conflictReason}`);
     return (
       <InlineMessage
         icon="call-split"
         title={t('acts.conflict')}
-        message={t(`acts.conflictReasons.${act.conflictReason}`)}
+        message={isManager ? `${reason} ${t('acts.conflictOptions')}` : reason}
       />
     );
   }

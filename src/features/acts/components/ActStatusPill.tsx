@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ActSummary } from '@/services/api/types';
+import { Pill } from '@/shared/components';
+
+import { ACT_STATUS_TONES } from '../constants/actStatuses';
+
+export function ActStatusPill({ status }: { status: ActSummary['status'] }) {
+  const { t } = useTranslation();
+  return (
+    <Pill
+      label={t(`acts.statuses.${status}`)}
+      tone={ACT_STATUS_TONES[status]}
+    />
+  );
+}
