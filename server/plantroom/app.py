@@ -21,6 +21,7 @@ from plantroom.jobs.routes import router as jobs_router
 from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
 from plantroom.notices.routes import router as notices_router
+from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
 from plantroom.sync.routes import router as sync_router
 from plantroom.templates.routes import router as templates_router
@@ -38,6 +39,7 @@ ROUTERS = [
     jobs_router,
     media_router,
     notices_router,
+    schedule_router,
     sync_router,
     templates_router,
     users_router,

@@ -27,6 +27,10 @@ class ErrorCode(StrEnum):
     VISIT_CONTENT_DIFFERS = auto()
     ACT_ALREADY_DECIDED = auto()
     ACT_DECISION_NOT_ALLOWED = auto()
+    HOLIDAY_OVERLAP = auto()
+    SHIFT_OVERLAP = auto()
+    NO_FREE_DAYS = auto()
+    SCHEDULE_REQUEST_DECIDED = auto()
     MEDIA_CONTENT_DIFFERS = auto()
     PAYLOAD_TOO_LARGE = auto()
     VALIDATION_FAILED = auto()
@@ -57,6 +61,9 @@ class FieldErrorCode(StrEnum):
     NOT_FOUND = auto()
     ARCHIVED = auto()
     NOT_ASSIGNABLE = auto()
+    BEFORE_START = auto()
+    HOLIDAY_OVERLAP = auto()
+    SHIFT_OVERLAP = auto()
     WRONG_PASSWORD = auto()
     MEDIA_MISSING = auto()
 
@@ -83,6 +90,10 @@ _CODES_BY_STATUS = {
         ErrorCode.VISIT_CONTENT_DIFFERS,
         ErrorCode.ACT_ALREADY_DECIDED,
         ErrorCode.ACT_DECISION_NOT_ALLOWED,
+        ErrorCode.HOLIDAY_OVERLAP,
+        ErrorCode.SHIFT_OVERLAP,
+        ErrorCode.NO_FREE_DAYS,
+        ErrorCode.SCHEDULE_REQUEST_DECIDED,
         ErrorCode.MEDIA_CONTENT_DIFFERS,
     ],
     413: [ErrorCode.PAYLOAD_TOO_LARGE],

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import func
+from sqlmodel import col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
@@ -9,6 +9,7 @@ from plantroom.departments.models import Department
 from plantroom.departments.schemas import DepartmentCreate, DepartmentUpdate
 from plantroom.departments.visibility import select_visible_departments
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.schedule.models import Shift
 from plantroom.sync.removals import add_removal
 from plantroom.users.models import User
 from plantroom.users.visibility import select_visible_users
@@ -52,5 +53,8 @@ async def delete_department(session: AsyncSession, *, actor: Actor, department_i
     members = select_visible_users(actor).where(User.department_id == department.id)
     if await has_rows(session, members):
         raise ApiError(ErrorCode.DEPARTMENT_IN_USE, f"department {department.id} has users")
+    await session.exec(
+        update(Shift).where(col(Shift.department_id) == department.id).values(department_id=None)
+    )
     add_removal(session, department)
     await session.delete(department)

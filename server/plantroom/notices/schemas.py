@@ -38,7 +38,7 @@ class NoticeRead(ResponseModel):
 
     id: UUID
     kind: NoticeKind
-    ref_id: UUID = Field(description="The act for act and conflict notices, else the job.")
+    ref_id: UUID = Field(description="The act, schedule request or job that `kind` is about.")
     job_id: UUID | None
     job_number: int | None
     job_title: str | None

@@ -19,6 +19,30 @@ async def get_manager_ids(session: AsyncSession) -> list[UUID]:
     return list(await session.exec(statement))
 
 
+def add_notices(
+    session: AsyncSession,
+    *,
+    kind: NoticeKind,
+    actor: Actor,
+    recipient_ids: Iterable[UUID | None],
+    ref_id: UUID,
+    **details: object,
+) -> None:
+    """Notify each recipient, except `actor`. `details` are further columns of `Notice`."""
+    session.add_all(
+        Notice(
+            company_id=actor.company_id,
+            user_id=user_id,
+            kind=kind,
+            ref_id=ref_id,
+            actor_name=actor.full_name,
+            **details,
+        )
+        for user_id in set(recipient_ids)
+        if user_id and user_id != actor.id
+    )
+
+
 async def create_notices(
     session: AsyncSession,
     *,
@@ -28,26 +52,20 @@ async def create_notices(
     job: Job,
     act: Act | None = None,
 ) -> None:
-    """Notify each recipient, except `actor`, of something that `actor` did."""
-    user_ids = {user_id for user_id in recipient_ids if user_id and user_id != actor.id}
-    if not user_ids:
-        return
+    """Notify each recipient, except `actor`, of something that `actor` did to `job`."""
     building = await session.get_one(Building, (job.company_id, job.building_id))
-    session.add_all(
-        Notice(
-            company_id=job.company_id,
-            user_id=user_id,
-            kind=kind,
-            ref_id=act.id if act else job.id,
-            job_id=job.id,
-            job_number=job.number,
-            job_title=job.title,
-            building_name=building.name,
-            visit_id=act.visit_id if act else None,
-            actor_name=actor.full_name,
-            reason=act.reject_reason if act else None,
-        )
-        for user_id in user_ids
+    add_notices(
+        session,
+        kind=kind,
+        actor=actor,
+        recipient_ids=recipient_ids,
+        ref_id=act.id if act else job.id,
+        job_id=job.id,
+        job_number=job.number,
+        job_title=job.title,
+        building_name=building.name,
+        visit_id=act.visit_id if act else None,
+        reason=act.reject_reason if act else None,
     )
 
 

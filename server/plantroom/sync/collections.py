@@ -17,6 +17,8 @@ from plantroom.departments.visibility import select_visible_departments
 from plantroom.jobs.serializers import serialize_jobs
 from plantroom.jobs.visibility import select_visible_jobs
 from plantroom.notices.visibility import select_visible_notices
+from plantroom.schedule.serializers import serialize_schedule_requests
+from plantroom.schedule.visibility import select_visible_schedule_requests, select_visible_shifts
 from plantroom.templates.visibility import select_visible_templates
 from plantroom.users.serializers import serialize_users
 from plantroom.users.visibility import select_visible_users
@@ -43,5 +45,12 @@ COLLECTIONS: list[SyncCollection[Any]] = [
     SyncCollection("templates", select_visible_templates),
     SyncCollection("buildings", select_visible_buildings, serialize_buildings),
     SyncCollection("jobs", select_visible_jobs, serialize_jobs, window_column="window_time"),
+    SyncCollection("shifts", select_visible_shifts, window_column="end"),
+    SyncCollection(
+        "schedule_requests",
+        select_visible_schedule_requests,
+        serialize_schedule_requests,
+        window_column="window_time",
+    ),
     SyncCollection("notices", select_visible_notices, window_column="created_at"),
 ]

@@ -9,6 +9,7 @@ from plantroom.core.schemas import ResponseModel
 from plantroom.departments.schemas import DepartmentRead
 from plantroom.jobs.schemas import ClientJobRead, JobRead
 from plantroom.notices.schemas import NoticeRead
+from plantroom.schedule.schemas import ScheduleRequestRead, ShiftRead
 from plantroom.templates.schemas import TemplateRead
 from plantroom.users.schemas import ClientUserRead, UserRead
 
@@ -20,6 +21,8 @@ class SyncChanges(ResponseModel):
     templates: list[TemplateRead]
     buildings: list[BuildingRead | ClientBuildingRead]
     jobs: list[JobRead | ClientJobRead]
+    shifts: list[ShiftRead]
+    schedule_requests: list[ScheduleRequestRead]
     notices: list[NoticeRead]
 
 

@@ -25,7 +25,7 @@ from plantroom.sync.collections import COLLECTIONS, SyncCollection
 from plantroom.sync.models import CompanyRevision, Removal, SyncEpoch
 from plantroom.sync.schemas import SyncChanges, SyncPage
 
-WINDOW_LENGTH = timedelta(days=35)
+WINDOW_LENGTH = timedelta(days=limits.SYNC_WINDOW_DAYS)
 
 Revision = Annotated[int, Field(ge=0, lt=2**63)]
 
