@@ -1,11 +1,13 @@
 """The development entry point: `python -m dev`."""
 
+import asyncio
 import shutil
 
 import typer
 import uvicorn
 
 from dev.databases import create_database_if_missing, drop_database
+from dev.demo.seed import seed_empty_database
 from dev.settings import get_data_directory, load_dev_settings
 from plantroom.app import create_app
 from plantroom.cli import report_errors
@@ -16,11 +18,13 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 
 @cli.command()
 @report_errors()
-def prepare() -> None:
-    """Create the database in DATABASE_URL if it is missing, and migrate it."""
+def prepare(demo_data: bool = True) -> None:
+    """Create the database in DATABASE_URL if it is missing, migrate it, and seed an empty one."""
     settings = load_dev_settings()
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
+    if demo_data:
+        asyncio.run(seed_empty_database(settings))
 
 
 @cli.command()

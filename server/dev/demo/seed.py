@@ -1,0 +1,50 @@
+"""Fills an empty database with the demo companies, through the server's own services."""
+
+import tomllib
+from pathlib import Path
+
+from sqlmodel import select, text
+
+from dev.demo.book import seed_book_entries
+from dev.demo.buildings import archive_buildings, seed_buildings
+from dev.demo.companies import create_workspace
+from dev.demo.history import seed_history
+from dev.demo.jobs import seed_jobs
+from dev.demo.notices import mark_old_notices_read
+from dev.demo.templates import seed_templates
+from dev.demo.users import seed_users
+from plantroom.companies.models import Company
+from plantroom.core.database import open_transaction
+from plantroom.core.records import has_rows
+from plantroom.media.storage import MediaStorage
+from plantroom.settings import Settings
+
+_DATA_DIRECTORY = Path(__file__).parent / "data"
+
+# Each step runs once for each company, in this order.
+_STEPS = [
+    seed_users,
+    seed_templates,
+    seed_buildings,
+    seed_history,
+    seed_book_entries,
+    seed_jobs,
+    archive_buildings,
+    mark_old_notices_read,
+]
+
+
+async def seed_empty_database(settings: Settings) -> None:
+    """Do nothing if a company exists. One transaction, so a failure leaves the database empty."""
+    storage = MediaStorage(settings.media_url)
+    async with open_transaction(settings) as session:
+        if await has_rows(session, select(Company)):
+            return
+        for path in sorted(_DATA_DIRECTORY.glob("*.toml")):
+            source = tomllib.loads(path.read_text("utf-8"))
+            workspace = await create_workspace(session, storage=storage, source=source)
+            for run_step in _STEPS:
+                await run_step(workspace)
+                await session.flush()
+            # Only the owner of the tables can create the next company.
+            await (await session.connection()).execute(text("RESET ROLE"))
