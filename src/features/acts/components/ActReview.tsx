@@ -39,7 +39,7 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
     <>
       <ActSummaryCard act={act} />
       <ActStatusMessage act={act} />
-      <Segments
+      <Segments<typeof section>
         label={t('acts.sectionsLabel')}
         options={SECTIONS.map(value => ({
           value,

@@ -34,7 +34,7 @@ function ActStatePill({ act }: { act: ActListing }) {
   ) : null;
 }
 
-export const ActRow = memo(function ActRow({ act }: { act: ActListing }) {
+function ActCard({ act }: { act: ActListing }) {
   const { tw } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
@@ -70,4 +70,6 @@ export const ActRow = memo(function ActRow({ act }: { act: ActListing }) {
       </View>
     </Card>
   );
-});
+}
+
+export const ActRow = memo(ActCard);

@@ -17,10 +17,12 @@ export function useActReview(visitId: string) {
     () => findActByVisitId(jobs, buildings, visitId),
     [jobs, buildings, visitId],
   );
-  const isGone = hasStatus(visitQuery.error, 403, 404, 422);
+  // React Query renders again only for the properties that were read.
+  const { data: visit, error } = visitQuery;
+  const isGone = hasStatus(error, 403, 404, 422);
   const act: ActListing | undefined = isGone
     ? undefined
-    : (cachedAct ?? visitQuery.data?.act);
+    : (cachedAct ?? visit?.act);
 
   return { act, isGone, visitQuery };
 }

@@ -16,7 +16,7 @@ export function ApprovalsScreen() {
       title={t('acts.approvals.title')}
       isScrollable={false}
       toolbar={
-        <Segments
+        <Segments<typeof filter>
           label={t('acts.approvals.filterLabel')}
           options={FILTERS.map(value => ({
             value,
