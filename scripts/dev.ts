@@ -1,4 +1,4 @@
-// Prepares the database, then runs the API, Metro and the preview until Ctrl-C.
+// Prepares the database, then runs the API, the worker, Metro and the preview until Ctrl-C.
 import concurrently from 'concurrently';
 import accounts from '../dev/accounts.json';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './lib/paths';
@@ -55,6 +55,11 @@ async function runProcesses(): Promise<void> {
       {
         name: 'api',
         command: `.venv/bin/python -m dev serve --host ${apiHost} --port ${ports.API_PORT}`,
+        cwd: SERVER_DIRECTORY,
+      },
+      {
+        name: 'worker',
+        command: '.venv/bin/python -m dev worker',
         cwd: SERVER_DIRECTORY,
       },
       {

@@ -8,10 +8,12 @@ import uvicorn
 
 from dev.databases import create_database_if_missing, drop_database
 from dev.demo.seed import seed_empty_database
-from dev.settings import get_data_directory, load_dev_settings
+from dev.mailer import FileMailer
+from dev.settings import get_data_directory, get_mail_directory, load_dev_settings
 from plantroom.app import create_app
 from plantroom.cli import report_errors
 from plantroom.migrations.runner import migrate_database
+from plantroom.worker.runner import run_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -32,6 +34,13 @@ def prepare(demo_data: bool = True) -> None:
 def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run the API with development settings."""
     uvicorn.run(create_app(load_dev_settings()), host=host, port=port, access_log=False)
+
+
+@cli.command()
+@report_errors()
+def worker() -> None:
+    """Run the worker with development settings. It writes mail to files."""
+    run_worker(load_dev_settings(), FileMailer(get_mail_directory()))
 
 
 @cli.command()

@@ -15,6 +15,10 @@ def get_data_directory() -> Path:
     return _DATA_DIRECTORY / get_database_name(get_database_url())
 
 
+def get_mail_directory() -> Path:
+    return Path(os.environ.get("MAIL_DIRECTORY", get_data_directory() / "mail"))
+
+
 def load_dev_settings() -> Settings:
     """Read the environment, with a development default for each required setting."""
     return Settings(

@@ -18,6 +18,8 @@ from plantroom.core.error_handlers import add_error_handlers
 from plantroom.departments.routes import router as departments_router
 from plantroom.health.routes import router as health_router
 from plantroom.jobs.routes import router as jobs_router
+from plantroom.live.listener import RevisionListener
+from plantroom.live.routes import router as live_router
 from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
 from plantroom.notices.routes import router as notices_router
@@ -37,6 +39,7 @@ ROUTERS = [
     departments_router,
     health_router,
     jobs_router,
+    live_router,
     media_router,
     notices_router,
     schedule_router,
@@ -49,7 +52,8 @@ ROUTERS = [
 
 @asynccontextmanager
 async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.revision_listener.listen_in_background():
+        yield
     await app.state.engine.dispose()
 
 
@@ -75,6 +79,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.snapshot_engine = app.state.engine.execution_options(
         isolation_level="REPEATABLE READ"
     )
+    app.state.revision_listener = RevisionListener(settings.database_url)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(

@@ -17,9 +17,11 @@ from plantroom.companies import service as companies
 from plantroom.companies.schemas import CompanyCreate, Language
 from plantroom.core.database import open_transaction
 from plantroom.errors import ApiError
+from plantroom.mail.mailer import SmtpMailer
 from plantroom.migrations.runner import migrate_database
-from plantroom.settings import DatabaseSettings, Settings
+from plantroom.settings import DatabaseSettings, Settings, SmtpSettings
 from plantroom.sync import service as sync
+from plantroom.worker.runner import run_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -64,6 +66,13 @@ def migrate() -> None:
 def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run the API."""
     uvicorn.run(create_app(Settings()), host=host, port=port)
+
+
+@cli.command()
+@report_errors()
+def worker() -> None:
+    """Send mail and run the other periodic tasks."""
+    run_worker(Settings(), SmtpMailer(SmtpSettings()))
 
 
 @cli.command()

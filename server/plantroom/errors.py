@@ -16,6 +16,8 @@ class ErrorCode(StrEnum):
     EMAIL_TAKEN = auto()
     NAME_TAKEN = auto()
     LAST_ADMIN = auto()
+    INVITATION_ACCEPTED = auto()
+    USER_DISABLED = auto()
     DEPARTMENT_IN_USE = auto()
     TEMPLATE_IN_USE = auto()
     BUILDING_ARCHIVED = auto()
@@ -65,6 +67,7 @@ class FieldErrorCode(StrEnum):
     HOLIDAY_OVERLAP = auto()
     SHIFT_OVERLAP = auto()
     WRONG_PASSWORD = auto()
+    INVALID_CODE = auto()
     MEDIA_MISSING = auto()
 
 
@@ -79,6 +82,8 @@ _CODES_BY_STATUS = {
         ErrorCode.EMAIL_TAKEN,
         ErrorCode.NAME_TAKEN,
         ErrorCode.LAST_ADMIN,
+        ErrorCode.INVITATION_ACCEPTED,
+        ErrorCode.USER_DISABLED,
         ErrorCode.DEPARTMENT_IN_USE,
         ErrorCode.TEMPLATE_IN_USE,
         ErrorCode.BUILDING_ARCHIVED,

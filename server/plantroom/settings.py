@@ -1,4 +1,6 @@
-from pydantic import Field, SecretStr
+from typing import Literal
+
+from pydantic import EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -15,3 +17,18 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     # A directory, or any fsspec URL such as s3://bucket/prefix
     media_url: str = Field(min_length=1)
+    # A redis:// or amqp:// URL. Without one, the worker's broker is the database.
+    broker_url: SecretStr | None = None
+
+
+class SmtpSettings(BaseSettings):
+    """The company's own mail server. Only the worker reads these."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    smtp_host: str = Field(min_length=1)
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: EmailStr

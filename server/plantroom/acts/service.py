@@ -22,6 +22,7 @@ from plantroom.jobs.models import Job
 from plantroom.jobs.rules import WORKABLE_STATUSES
 from plantroom.jobs.schemas import JobEventKind, JobStatus
 from plantroom.jobs.service import get_job
+from plantroom.mail.service import queue_act_approved_mail
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices
 from plantroom.visits.models import Answer
@@ -95,6 +96,7 @@ async def _apply_approval(session: AsyncSession, *, actor: Actor, job: Job, act:
         )
 
     await create_visit_entry(session, job=job, act=act)
+    await queue_act_approved_mail(session, job=job, act=act)
     await record_approved_answers(
         session,
         building=await get_building(session, actor=actor, building_id=act.building_id),

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlmodel import Field, SQLModel
 
 from plantroom.core.clock import get_current_time
-from plantroom.core.models import Record, create_foreign_key, create_index
+from plantroom.core.models import Record, TenantModel, create_foreign_key, create_index
 
 
 class DeviceSession(Record, table=True):
@@ -17,6 +17,17 @@ class DeviceSession(Record, table=True):
     # The highest refresh token generation presented so far
     generation: int = 0
     last_used_at: datetime = Field(default_factory=get_current_time)
+
+
+class PasswordCode(TenantModel, table=True):
+    """A code that was mailed in an invitation or a password reset."""
+
+    __tablename__ = "password_codes"
+    __table_args__ = (create_foreign_key("user_id", "users"),)
+
+    user_id: UUID = Field(primary_key=True)
+    code_hash: str = Field(primary_key=True, repr=False)
+    expires_at: datetime
 
 
 class AttemptCounter(SQLModel, table=True):

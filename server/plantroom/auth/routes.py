@@ -2,8 +2,15 @@ from uuid import UUID
 
 from fastapi import Request
 
-from plantroom.auth import service
-from plantroom.auth.schemas import AuthTokens, Credentials, PasswordChange, RefreshTokenBody
+from plantroom.auth import recovery, service
+from plantroom.auth.schemas import (
+    AuthTokens,
+    Credentials,
+    PasswordChange,
+    PasswordReset,
+    RefreshTokenBody,
+    ResetCodeRequest,
+)
 from plantroom.core.routing import create_router
 from plantroom.core.schemas import Acknowledgement
 from plantroom.dependencies import (
@@ -18,13 +25,16 @@ from plantroom.users.schemas import PasswordSet
 router = create_router("auth")
 
 
+def _get_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
 @router.post("/auth/login")
 async def log_in(
     request: Request, session: OwnerSession, settings: AppSettings, body: Credentials
 ) -> AuthTokens:
-    address = request.client.host if request.client else "unknown"
     return await service.log_in(
-        session, credentials=body, address=address, secret_key=settings.secret_key
+        session, credentials=body, address=_get_address(request), secret_key=settings.secret_key
     )
 
 
@@ -43,6 +53,25 @@ async def log_out(
 ) -> Acknowledgement:
     await service.log_out(session, refresh_token=body.refresh_token, secret_key=settings.secret_key)
     return Acknowledgement(ok=True)
+
+
+@router.post("/auth/reset-code")
+async def request_reset_code(
+    request: Request, session: OwnerSession, body: ResetCodeRequest
+) -> Acknowledgement:
+    """Mails a code if the address has an active account. The answer is the same if it has none."""
+    await recovery.request_reset_code(session, email=body.email, address=_get_address(request))
+    return Acknowledgement(ok=True)
+
+
+@router.post("/auth/reset-password")
+async def reset_password(
+    request: Request, session: OwnerSession, settings: AppSettings, body: PasswordReset
+) -> AuthTokens:
+    """Sets the password with an invitation or reset code, and signs the user in."""
+    return await recovery.reset_password(
+        session, body=body, address=_get_address(request), secret_key=settings.secret_key
+    )
 
 
 @router.post("/auth/password")

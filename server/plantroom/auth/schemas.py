@@ -27,6 +27,20 @@ class PasswordChange(RequestModel):
     new_password: NewPassword
 
 
+class ResetCodeRequest(RequestModel):
+    email: LowercaseEmail
+
+
+class PasswordReset(RequestModel):
+    email: LowercaseEmail
+    code: str = Field(
+        min_length=1,
+        max_length=limits.MAX_CODE_INPUT_LENGTH,
+        description="From an invitation or a reset mail. Case, spaces and hyphens are ignored.",
+    )
+    password: NewPassword
+
+
 class AuthTokens(ResponseModel):
     access_token: str
     refresh_token: str

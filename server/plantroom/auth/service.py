@@ -37,11 +37,23 @@ def _require_active(user: User) -> None:
         raise ApiError(ErrorCode.DISABLED, f"user {user.id} is disabled")
 
 
+def _get_account_key(email: str) -> str:
+    return f"login account {email}"
+
+
+async def start_session(session: AsyncSession, *, user: User, secret_key: SecretStr) -> AuthTokens:
+    """Sign in a user who has proved their identity, and forget their failed attempts."""
+    await clear_attempts(session, key=_get_account_key(user.email))
+    device_session = DeviceSession(company_id=user.company_id, user_id=user.id)
+    session.add(device_session)
+    return _issue_tokens(user, device_session, secret_key)
+
+
 async def log_in(
     session: AsyncSession, *, credentials: Credentials, address: str, secret_key: SecretStr
 ) -> AuthTokens:
     address_key = f"login address {address}"
-    account_key = f"login account {credentials.email}"
+    account_key = _get_account_key(credentials.email)
     user = await session.scalar(select(User).where(User.email == credentials.email))
     # These commit, which also returns the connection to the pool while the password is verified.
     await count_attempt(
@@ -56,10 +68,7 @@ async def log_in(
     _require_active(user)
 
     await uncount_attempt(session, key=address_key)
-    await clear_attempts(session, key=account_key)
-    device_session = DeviceSession(company_id=user.company_id, user_id=user.id)
-    session.add(device_session)
-    return _issue_tokens(user, device_session, secret_key)
+    return await start_session(session, user=user, secret_key=secret_key)
 
 
 async def refresh_tokens(

@@ -3,7 +3,7 @@ from typing import ClassVar, Self
 from uuid import UUID
 
 import jwt
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel, Field, SecretStr
 
 from plantroom.core.clock import get_current_time
 from plantroom.users.schemas import Role
@@ -22,6 +22,8 @@ class Claims(BaseModel):
     user_id: UUID
     company_id: UUID
     session_id: UUID
+    # The expiry of a decoded token, as a Unix time
+    exp: float = Field(default=0, exclude=True)
 
     def encode(self, secret_key: SecretStr) -> str:
         payload = self.model_dump(mode="json")

@@ -10,6 +10,8 @@ from plantroom.core.models import REVISION_SETTING
 TENANT_ROLE = "plantroom_tenant"
 COMPANY_SETTING = "plantroom.company_id"
 LOCK_TIMEOUT = "5s"
+# PostgreSQL notifies this channel with the company's ID when a write commits.
+REVISION_CHANNEL = "plantroom_revisions"
 
 
 async def enter_company(session: AsyncSession, company_id: UUID) -> None:
@@ -34,7 +36,8 @@ async def lock_company(session: AsyncSession, company_id: UUID) -> None:
     await connection.execute(
         text(
             "UPDATE company_revisions SET revision = revision + 1 WHERE company_id = :company_id"
-            " RETURNING set_config(:setting, revision::text, true)"
+            " RETURNING set_config(:setting, revision::text, true),"
+            " pg_notify(:channel, company_id::text)"
         ),
-        {"company_id": company_id, "setting": REVISION_SETTING},
+        {"company_id": company_id, "setting": REVISION_SETTING, "channel": REVISION_CHANNEL},
     )

@@ -26,6 +26,7 @@ from plantroom.jobs.rules import (
 )
 from plantroom.jobs.schemas import JobCreate, JobEventKind, JobUpdate
 from plantroom.jobs.visibility import select_visible_jobs
+from plantroom.mail.service import queue_new_job_mail
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices
 from plantroom.sync.removals import add_removal
@@ -92,6 +93,8 @@ async def _record_assignment(
         await create_notices(
             session, kind=NoticeKind.NEW_JOB, actor=actor, recipient_ids=[job.assignee_id], job=job
         )
+        if job.assignee_id != actor.id:
+            queue_new_job_mail(session, job=job, user_id=job.assignee_id)
 
 
 async def create_job(session: AsyncSession, *, actor: Actor, body: JobCreate) -> Job:

@@ -21,3 +21,5 @@ class MediaFile(TenantModel, table=True):
     # Differs from `sha256` when metadata was stripped. A replayed upload is compared with it.
     uploaded_sha256: str
     created_at: datetime = Field(default_factory=get_current_time)
+    # When the worker first found that no record refers to the file
+    unreferenced_since: datetime | None = None

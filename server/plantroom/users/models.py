@@ -25,6 +25,11 @@ class User(Synced, Versioned, Record, table=True):
     role: Role = Field(sa_type=create_enum_type(Role))
     department_id: UUID | None = None
     active: bool = True
-    password_hash: str = Field(repr=False)
+    # Null until an invited user has chosen a password
+    password_hash: str | None = Field(repr=False)
     # Raised when the set of records that the user may see changes, to force a full download
     access_version: int = 1
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None

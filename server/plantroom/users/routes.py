@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from plantroom.core.routing import create_router
+from plantroom.core.schemas import Acknowledgement
 from plantroom.dependencies import AdminActor, UnlockedWriteSession, WriteSession
 from plantroom.users import service
 from plantroom.users.schemas import UserCreate, UserRead, UserUpdate
@@ -21,3 +22,9 @@ async def update_user(
 ) -> UserRead:
     user = await service.update_user(session, actor=actor, user_id=id, body=body)
     return UserRead.model_validate(user)
+
+
+@router.post("/users/{id}/invitation")
+async def resend_invitation(actor: AdminActor, session: WriteSession, id: UUID) -> Acknowledgement:
+    await service.resend_invitation(session, actor=actor, user_id=id)
+    return Acknowledgement(ok=True)

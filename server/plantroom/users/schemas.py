@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from plantroom import limits
 from plantroom.core.schemas import (
@@ -55,7 +55,7 @@ class UserCreate(RequestModel):
     full_name: Name
     role: Role
     department_id: UUID | None = None
-    password: NewPassword
+    password: NewPassword | None = Field(description="Null invites the user by mail.")
 
 
 class UserUpdate(UpdateModel):
@@ -82,4 +82,5 @@ class UserRead(ClientUserRead):
     email: str
     department_id: UUID | None
     active: bool
+    has_password: bool = Field(description="False until an invitation is accepted.")
     version: int

@@ -11,6 +11,8 @@ from plantroom.core.records import apply_changes, get_record, has_rows, require_
 from plantroom.core.tenancy import lock_company
 from plantroom.departments.visibility import select_visible_departments
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.mail.models import MailKind
+from plantroom.mail.service import queue_account_mail
 from plantroom.sync.removals import add_removal
 from plantroom.users.models import User
 from plantroom.users.schemas import Role, UserCreate, UserUpdate
@@ -44,7 +46,7 @@ async def _resolve_department_id(
 
 
 async def create_user(session: AsyncSession, *, actor: Actor, body: UserCreate) -> User:
-    password_hash = await hash_password(body.password)
+    password_hash = await hash_password(body.password) if body.password else None
     await lock_company(session, actor.company_id)
     user = User(
         company_id=actor.company_id,
@@ -57,7 +59,18 @@ async def create_user(session: AsyncSession, *, actor: Actor, body: UserCreate) 
         password_hash=password_hash,
     )
     await save_user(session, user)
+    if not user.has_password:
+        queue_account_mail(session, kind=MailKind.INVITATION, user=user)
     return user
+
+
+async def resend_invitation(session: AsyncSession, *, actor: Actor, user_id: UUID) -> None:
+    user = await get_record(session, select_visible_users(actor), user_id)
+    if user.has_password:
+        raise ApiError(ErrorCode.INVITATION_ACCEPTED, f"user {user.id} already has a password")
+    if not user.active:
+        raise ApiError(ErrorCode.USER_DISABLED, f"user {user.id} is disabled")
+    queue_account_mail(session, kind=MailKind.INVITATION, user=user)
 
 
 async def update_user(
@@ -82,6 +95,8 @@ async def update_user(
         user.access_version += 1
         # Property managers do not see each other.
         add_removal(session, user)
+    if "email" in previous_values and not user.has_password:
+        queue_account_mail(session, kind=MailKind.INVITATION, user=user)
     if not user.active:
         await revoke_sessions(session, user_id=user.id)
     return user

@@ -1,0 +1,76 @@
+"""Queues mail in the caller's transaction, so that no request depends on SMTP or the worker."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from plantroom.acts.models import Act
+from plantroom.buildings.models import BuildingLink, LinkKind
+from plantroom.jobs.models import Job
+from plantroom.mail.models import MailKind, QueuedMail
+from plantroom.users.models import User
+from plantroom.users.schemas import Role
+
+
+async def get_property_manager_ids(session: AsyncSession, *, job: Job) -> list[UUID]:
+    statement = (
+        select(User.id)
+        .join(BuildingLink)
+        .where(
+            BuildingLink.company_id == job.company_id,
+            BuildingLink.building_id == job.building_id,
+            BuildingLink.kind == LinkKind.MANAGER,
+            User.role == Role.PROPERTY_MANAGER,
+            User.active,
+        )
+    )
+    return list(await session.exec(statement))
+
+
+def queue_account_mail(session: AsyncSession, *, kind: MailKind, user: User) -> None:
+    """Queue an invitation or a password reset. Its code is created when the mail is sent."""
+    session.add(QueuedMail(company_id=user.company_id, user_id=user.id, kind=kind))
+
+
+def queue_new_job_mail(session: AsyncSession, *, job: Job, user_id: UUID) -> None:
+    session.add(
+        QueuedMail(company_id=job.company_id, user_id=user_id, kind=MailKind.NEW_JOB, job_id=job.id)
+    )
+
+
+async def queue_quote_waiting_mail(
+    session: AsyncSession, *, job: Job, amount: Decimal, currency: str, text: str
+) -> None:
+    """Mail the building's property managers, in place of unsent mail about an earlier price."""
+    # The worker locks a row while it talks to the SMTP server, which a request must not wait for.
+    unsent_ids = (
+        select(QueuedMail.id)
+        .where(QueuedMail.job_id == job.id, QueuedMail.kind == MailKind.QUOTE_WAITING)
+        .with_for_update(skip_locked=True)
+    )
+    await session.exec(delete(QueuedMail).where(col(QueuedMail.id).in_(unsent_ids)))
+    session.add_all(
+        QueuedMail(
+            company_id=job.company_id,
+            user_id=user_id,
+            kind=MailKind.QUOTE_WAITING,
+            job_id=job.id,
+            details={"amount": str(amount), "currency": currency, "text": text},
+        )
+        for user_id in await get_property_manager_ids(session, job=job)
+    )
+
+
+async def queue_act_approved_mail(session: AsyncSession, *, job: Job, act: Act) -> None:
+    session.add_all(
+        QueuedMail(
+            company_id=job.company_id,
+            user_id=user_id,
+            kind=MailKind.ACT_APPROVED,
+            job_id=job.id,
+            act_id=act.id,
+        )
+        for user_id in await get_property_manager_ids(session, job=job)
+    )
