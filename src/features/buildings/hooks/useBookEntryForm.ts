@@ -9,7 +9,7 @@ import type { Building } from '@/services/api/types';
 import { requiredChoice, requiredText, toDateString } from '@/shared/utils';
 
 const bookEntrySchema = object({
-  date: requiredChoice(),
+  date: requiredChoice<string>(),
   text: requiredText(limits.maxLongTextLength),
 });
 

@@ -82,7 +82,7 @@ function BuildingDetail({ building }: { building: Building }) {
                 label: t(`buildings.tabs.${value}`),
               }))}
               value={tabName}
-              onChange={setTabName}
+              onChange={name => setTabName(name)}
             />
           </>
         }

@@ -14,7 +14,7 @@ import { listTimeZoneOptions } from '../utils/timeZoneOptions';
 
 const companySchema = object({
   name: requiredText(limits.maxNameLength),
-  timeZone: requiredChoice(),
+  timeZone: requiredChoice<string>(),
   currency: string()
     .trim()
     .uppercase()
