@@ -6,6 +6,7 @@ export { PagedList } from './components/PagedList';
 export { QueuedPill } from './components/QueuedPill';
 export { StackScreen } from './components/StackScreen';
 export { TabScreen } from './components/TabScreen';
+export { ACT_STATUS_TONES } from './constants/actStatuses';
 export { QUANTITY_RULES, READING_RULES } from './constants/decimalRules';
 export { MANAGER_ROLES, type TabName, TABS_BY_ROLE } from './constants/roles';
 export { useDeleteRecord } from './hooks/useDeleteRecord';

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ACT_STATUS_TONES } from '@/features/workspace';
 import type { ActSummary } from '@/services/api/types';
 import { useCollection } from '@/services/workspace/hooks';
 import { ListRow, Pill, RowGroup, SectionHeader } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
-import type { Tone } from '@/theme';
-
-const ACT_STATUS_TONES: Record<ActSummary['status'], Tone> = {
-  submitted: 'review',
-  approved: 'success',
-  rejected: 'danger',
-  dismissed: 'neutral',
-};
 
 /** Lists `acts` newest first. */
 export function JobActs({ acts }: { acts: readonly ActSummary[] }) {
@@ -38,7 +31,7 @@ export function JobActs({ acts }: { acts: readonly ActSummary[] }) {
             )}
             trailing={
               <Pill
-                label={t(`jobs.detail.actStatuses.${act.status}`)}
+                label={t(`acts.statuses.${act.status}`)}
                 tone={ACT_STATUS_TONES[act.status]}
               />
             }

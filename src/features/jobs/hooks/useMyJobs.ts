@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useJobVisits } from '@/features/visits';
-import { useWorkspace } from '@/services/workspace/hooks';
+import { useCollection, useWorkspace } from '@/services/workspace/hooks';
 import { useDisclosure } from '@/shared/hooks';
 
 import { filterJobsByPeriod } from '../utils/jobFilters';
@@ -15,11 +15,12 @@ export function useMyJobs() {
   const { userId } = useWorkspace();
   const visibleJobs = useVisibleJobs();
   const visits = useJobVisits();
+  const buildings = useCollection('buildings');
   const today = useToday();
   const searchField = useDisclosure();
   const jobs = useMemo(
-    () => selectMyJobs(visibleJobs, visits, userId),
-    [visibleJobs, visits, userId],
+    () => selectMyJobs(visibleJobs, visits, buildings, userId),
+    [visibleJobs, visits, buildings, userId],
   );
   const { query, setQuery, matchingJobs } = useJobSearch(jobs);
 

@@ -14,7 +14,7 @@ import { optionalText, requiredChoice, requiredText } from '@/shared/utils';
 import type { Season } from './seasons';
 
 export const jobFormSchema = object({
-  buildingId: requiredChoice(),
+  buildingId: requiredChoice<string>(),
   type: requiredChoice<Job['type']>(),
   title: requiredText(limits.maxTitleLength),
   description: optionalText(limits.maxLongTextLength),

@@ -1,5 +1,5 @@
 import type { JobVisit } from '@/features/visits';
-import type { Job } from '@/services/api/types';
+import type { Building, Job } from '@/services/api/types';
 import { toDateString } from '@/shared/utils';
 
 import { getDaySection, type JobSection } from './jobSections';
@@ -33,11 +33,12 @@ export function getDisplayedStatus(
 export function selectMyJobs(
   visibleJobs: readonly Job[],
   visits: ReadonlyMap<string, JobVisit>,
+  buildings: ReadonlyMap<string, Building>,
   userId: string,
 ): Job[] {
   const myJobs = new Map<string, Job>();
-  for (const { state, job, building } of visits.values()) {
-    if (state !== 'sent' && !building.archived) {
+  for (const { state, job } of visits.values()) {
+    if (state !== 'sent' && !buildings.get(job.buildingId)?.archived) {
       myJobs.set(job.id, job);
     }
   }
