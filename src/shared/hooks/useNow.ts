@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function getMinuteStartMs(): number {
-  return Date.now() - (Date.now() % millisecondsInMinute);
+  return Math.floor(Date.now() / millisecondsInMinute) * millisecondsInMinute;
 }
 
 function subscribeToMinutes(listener: () => void): () => void {
