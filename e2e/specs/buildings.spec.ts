@@ -74,6 +74,21 @@ test('two managers who add equipment at once keep both units', async ({
   ).toHaveText([/Unit HU-1/, /Pump P-1/]);
 });
 
+test('a manual entry appears in the book', async ({ company, openApp }) => {
+  const building = await company.addBuilding();
+  const page = await openApp(company.admin);
+  await page.getByRole('tab', { name: 'Objects' }).click();
+  await page.getByRole('button', { name: building.name }).click();
+  await page.getByRole('tab', { name: 'Maintenance book' }).click();
+  await expect(page.getByText('The book is empty')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add entry' }).click();
+  await page.getByRole('textbox', { name: 'What happened' }).fill('New lock');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Manual entry · Alice Admin')).toBeVisible();
+});
+
 test('a property manager reads the book of a linked building only', async ({
   company,
   openApp,

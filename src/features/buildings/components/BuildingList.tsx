@@ -20,7 +20,7 @@ interface BuildingRowProps {
   openJobCount: number;
 }
 
-const BuildingRow = memo(function BuildingRow({
+const BuildingRow = memo(function BuildingRowContent({
   building,
   openJobCount,
 }: BuildingRowProps) {

@@ -3,11 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   EquipmentKindField,
+  RemoveButton,
   SheetActions,
   TextField,
-  useConfirm,
 } from '@/shared/components';
 import type { ListEditor } from '@/shared/hooks';
 
@@ -26,25 +25,12 @@ export function EquipmentForm({
   editor: ListEditor<EquipmentValues>;
 }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const unit = editor.selectedItem;
   const form = useForm({
     resolver: yupResolver(equipmentSchema),
     defaultValues: unit ?? NEW_UNIT,
   });
   const save = form.handleSubmit(editor.saveItem);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('buildings.equipment.removeTitle', { name: unit?.label }),
-      message: t('buildings.equipment.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      editor.removeItem();
-    }
-  }
 
   return (
     <>
@@ -78,10 +64,11 @@ export function EquipmentForm({
         onCancel={editor.close}
       />
       {unit && (
-        <Button
+        <RemoveButton
           label={t('buildings.equipment.remove')}
-          variant="danger"
-          onPress={confirmRemoval}
+          title={t('buildings.equipment.removeTitle', { name: unit.label })}
+          message={t('buildings.equipment.removeMessage')}
+          onRemove={editor.removeItem}
         />
       )}
     </>

@@ -23,7 +23,7 @@ export function BuildingsScreen() {
     <TabScreen
       title={t('buildings.title')}
       isScrollable={false}
-      fab={isArchived ? undefined : createAction}
+      fab={!isArchived && search.totalCount > 0 ? createAction : undefined}
       toolbar={
         <>
           <SearchField
@@ -62,12 +62,7 @@ export function BuildingsScreen() {
                   ? 'buildings.empty.managerMessage'
                   : 'buildings.empty.message',
               )}
-              action={
-                createAction && {
-                  ...createAction,
-                  label: t('buildings.empty.action'),
-                }
-              }
+              action={createAction}
             />
           )
         }

@@ -3,12 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   EquipmentKindField,
+  RemoveButton,
   SheetActions,
   SwitchField,
   TextField,
-  useConfirm,
 } from '@/shared/components';
 import type { ListEditor } from '@/shared/hooks';
 
@@ -21,7 +20,6 @@ interface ItemFormProps {
 
 export function ItemForm({ editor, defaultKind }: ItemFormProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const item = editor.selectedItem;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(itemSchema),
@@ -35,18 +33,6 @@ export function ItemForm({ editor, defaultKind }: ItemFormProps) {
   });
   const needsReading = useWatch({ control, name: 'needsReading' });
   const save = handleSubmit(editor.saveItem);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('templates.item.removeTitle'),
-      message: t('templates.item.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      editor.removeItem();
-    }
-  }
 
   return (
     <>
@@ -86,10 +72,11 @@ export function ItemForm({ editor, defaultKind }: ItemFormProps) {
         onCancel={editor.close}
       />
       {item && (
-        <Button
+        <RemoveButton
           label={t('templates.item.remove')}
-          variant="danger"
-          onPress={confirmRemoval}
+          title={t('templates.item.removeTitle')}
+          message={t('templates.item.removeMessage')}
+          onRemove={editor.removeItem}
         />
       )}
     </>

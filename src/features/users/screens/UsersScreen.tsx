@@ -17,7 +17,7 @@ import {
 
 import { useUserList } from '../hooks/useUserList';
 
-const UserRow = memo(function UserRow({ user }: { user: User }) {
+const UserRow = memo(function UserRowContent({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const department = useRecord('departments', user.departmentId);

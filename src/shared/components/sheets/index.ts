@@ -1,6 +1,7 @@
 export * from './ActionMenu';
 export * from './ConfirmProvider';
+export * from './RemoveButton';
 export * from './SelectSheet';
 export * from './Sheet';
-export type { SheetProps } from './SheetFrame';
 export * from './SheetActions';
+export type { SheetProps } from './SheetFrame';
