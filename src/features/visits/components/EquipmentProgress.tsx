@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
-import { IconButton, Pill } from '@/shared/components';
+import { Pill, TextButton } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
@@ -35,10 +35,11 @@ export function EquipmentProgress({ visitId, row }: EquipmentProgressProps) {
     <EquipmentHeader
       equipment={row.equipment}
       trailing={
-        <View style={tw`min-h-12 flex-row items-center`}>
+        <View
+          style={tw`min-h-12 max-w-[50%] flex-row flex-wrap content-center items-center justify-end gap-3`}
+        >
           {hasUnanswered && (
-            <IconButton
-              icon="check-all"
+            <TextButton
               label={t('visits.checklist.markRestOk')}
               onPress={() =>
                 editDraft(markUnansweredOk(row.answerIndex, endIndex))

@@ -48,7 +48,10 @@ export function MaterialsEditor({
         }
       />
       {draft ? (
-        <MaterialList materials={draft.materials} onPress={openForm} />
+        <MaterialList<DraftMaterial>
+          materials={draft.materials}
+          onPress={openForm}
+        />
       ) : (
         <MaterialList materials={initialMaterials} />
       )}

@@ -34,7 +34,7 @@ const schema = object({
     sanitizeText(name).trim(),
   ),
   quantity: requiredDecimal(QUANTITY_RULES),
-  unit: requiredChoice(),
+  unit: requiredChoice<string>(),
 });
 
 export interface MaterialFormOptions {
@@ -62,7 +62,7 @@ export function useMaterialForm({
     defaultValues: {
       name: material?.name ?? '',
       quantity: material ? formatDecimal(material.quantity) : '',
-      unit: material?.unit ?? units[0],
+      unit: material?.unit ?? units[0] ?? '',
     },
   });
   const { isDirty } = form.formState;

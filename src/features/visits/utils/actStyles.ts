@@ -2,7 +2,10 @@ import { lightColors as colors } from '@/theme/colors';
 
 /** The act is printed on white, whatever the phone's colour scheme. */
 export const ACT_CSS = `
-@page { size: A4; margin: 12mm; }
+@page {
+  size: A4; margin: 12mm 12mm 15mm;
+  @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px sans-serif; color: ${colors.muted}; }
+}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   font: 13px/1.4 -apple-system, Roboto, Inter, 'Helvetica Neue', Arial, sans-serif;

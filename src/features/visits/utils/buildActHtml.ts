@@ -153,12 +153,12 @@ function renderPhotos(thumbnails: (string | null)[], t: TFunction): Html {
   return markup`<h2>${t('visits.photos.title')}</h2>${rows}`;
 }
 
-function renderSignature(
-  { signature, signerName }: VisitDraft,
-  format: ActFormat,
-): Html {
+/** It names the act, because it may stand alone on the last page. */
+function renderSignature(draft: VisitDraft, format: ActFormat): Html {
+  const { signature, signerName } = draft;
   const { t } = format;
   const name = signerName.trim();
+  const title = t('visits.act.documentTitle', { number: getActNumber(draft) });
   const status = signature
     ? t('visits.document.signedAt', {
         time: formatDateTime(signature.signedAt, format),
@@ -168,7 +168,7 @@ function renderSignature(
     <p>${t('visits.act.confirmation')}</p>
     <div class="ink">${signature && markup`<img alt="" src="${signature.png}">`}</div>
     <p><b>${name && t('visits.document.signer', { name })}</b></p>
-    <p class="muted">${status}</p>
+    <p class="muted">${joinDetails(status, title)}</p>
   </div>`;
 }
 

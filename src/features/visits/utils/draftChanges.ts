@@ -1,5 +1,6 @@
 import { max } from 'date-fns';
 
+import { limits } from '@/services/api/generated/limits';
 import type {
   DraftAnswer,
   DraftMaterial,
@@ -51,10 +52,14 @@ export function markUnansweredOk(
   });
 }
 
+/** Two pickers can be at work together, so the limit is applied again here. */
 export function addPhotos(remoteKeys: string[]): DraftChange {
   return draft => ({
     ...draft,
-    photos: [...draft.photos, ...createPhotos(remoteKeys)],
+    photos: [...draft.photos, ...createPhotos(remoteKeys)].slice(
+      0,
+      limits.maxVisitPhotos,
+    ),
   });
 }
 

@@ -1,0 +1,68 @@
+import { createPhotoFile, drawSignature, goOffline } from '../support/phone';
+import { expect, test } from '../support/screenshotFixtures';
+import {
+  addMaterial,
+  addPhotos,
+  addVisitJob,
+  completeChecklist,
+  getButton,
+  getField,
+  getResult,
+  openJob,
+  openStep,
+} from '../support/visit';
+
+const PDF_RENDER_DURATION_MS = 2500;
+
+test('Visit', async ({ company, openApp, capture }) => {
+  const { technician } = await addVisitJob(company);
+  const page = await openApp(technician);
+  await openJob(page);
+  await goOffline(page);
+  await getButton(page, 'Start visit').click();
+  await getResult(page, 'Heat exchanger free of leaks', 'OK').click();
+  await capture('visit-checklist');
+
+  await completeChecklist(page);
+  await getField(page, 'Reading: Meter reading').clear();
+  await openStep(page, 'Act');
+  await getButton(page, 'Close visit').click();
+  await capture('visit-checklist-blocked');
+
+  await getField(page, 'Reading: Meter reading').fill('4266.9');
+  await getButton(page, 'Continue').click();
+  await addPhotos(page, [
+    await createPhotoFile(page, { color: 'slategray' }),
+    await createPhotoFile(page, { color: 'peru' }),
+  ]);
+  await addMaterial(page, 'Gasket DN32', '2');
+  await capture('visit-attachments');
+  await page.getByRole('button', { name: 'Gasket DN32' }).click();
+  await capture('visit-material');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Continue').click();
+  await getField(page, 'Work summary').fill(
+    'Replaced the gasket and topped up.',
+  );
+  await capture('visit-act');
+  await getField(page, "Signer's name").fill('Anna Berg');
+  await getButton(page, 'Tap to sign').click();
+  await drawSignature(page.getByRole('img', { name: 'Signature pad' }));
+  await capture('visit-signature');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Sign again').scrollIntoViewIfNeeded();
+  await capture('visit-act-signed');
+
+  await getButton(page, 'Generate PDF').click();
+  await expect(getButton(page, 'Share PDF')).toBeVisible();
+  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
+  await capture('visit-pdf');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Close visit').click();
+  await expect(getButton(page, 'View visit')).toBeVisible();
+  await capture('visit-queued');
+  await getButton(page, 'View visit').click();
+  await capture('visit-closed');
+});
