@@ -56,6 +56,7 @@ test('Approvals, Uploads and Notifications', async ({
   await expect(page.getByLabel('Loading')).toBeHidden();
   await capture('act-review');
   await pressTab('Results');
+  await expect(page.getByText(FAULT_ANSWER.comment)).toBeVisible();
   await capture('act-review-results');
   await pressButton('Reject');
   await pressButton('Reject act');

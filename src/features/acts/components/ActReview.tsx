@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { PdfPreview, useSharePdf } from '@/features/media';
 import { StackScreen } from '@/features/workspace';
@@ -35,22 +35,6 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
   const documentTitle = t('acts.documentTitle', { number: act.number });
   const VisitSection = section === 'photos' ? VisitPhotos : VisitResults;
 
-  const overview = (
-    <>
-      <ActSummaryCard act={act} />
-      <ActStatusMessage act={act} />
-      <Segments<typeof section>
-        label={t('acts.sectionsLabel')}
-        options={SECTIONS.map(value => ({
-          value,
-          label: t(`acts.sections.${value}`),
-        }))}
-        value={section}
-        onChange={setSection}
-      />
-    </>
-  );
-
   return (
     <StackScreen
       title={decision.canDecide ? t('acts.reviewTitle') : documentTitle}
@@ -60,6 +44,17 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
         onPress: () => sharePdf(act.pdfRemoteKey, documentTitle),
       }}
       isScrollable={false}
+      toolbar={
+        <Segments<typeof section>
+          label={t('acts.sectionsLabel')}
+          options={SECTIONS.map(value => ({
+            value,
+            label: t(`acts.sections.${value}`),
+          }))}
+          value={section}
+          onChange={setSection}
+        />
+      }
       error={decision.isSheetOpen ? null : decision.error}
       footer={
         (decision.canDecide || decision.queuedDecision) && (
@@ -67,15 +62,16 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
         )
       }
     >
-      {/* The PDF scrolls by itself, so a long overview must leave it room. */}
+      {/* The PDF scrolls by itself, so a long summary must leave it room. */}
       <ScrollView
-        style={tw.style(section === 'pdf' && 'max-h-[60%] grow-0')}
+        style={tw.style(section === 'pdf' && 'max-h-[66%] grow-0')}
         contentContainerStyle={tw.style(
-          'gap-2.5 px-4 pt-3',
-          section === 'pdf' ? 'pb-1' : 'grow pb-6',
+          'gap-2.5 px-4 pt-2.5',
+          section !== 'pdf' && 'grow pb-6',
         )}
       >
-        {overview}
+        <ActSummaryCard act={act} />
+        <ActStatusMessage act={act} />
         {section !== 'pdf' &&
           (visitQuery.data ? (
             <VisitSection visit={visitQuery.data} />
@@ -84,7 +80,9 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
           ))}
       </ScrollView>
       {section === 'pdf' && (
-        <PdfPreview remoteKey={act.pdfRemoteKey} label={documentTitle} />
+        <View style={tw`flex-1 px-1`}>
+          <PdfPreview remoteKey={act.pdfRemoteKey} label={documentTitle} />
+        </View>
       )}
       <ReasonSheet decision={decision} />
     </StackScreen>

@@ -19,7 +19,6 @@ export function NoticeRow({ notice }: { notice: ListedNotice }) {
   const showToast = useToast();
   const { markRead } = useNotices();
   const { icon, tone, getLink } = getNoticeKindDefinition(notice.kind);
-  const subject = joinDetails(notice.jobTitle, notice.buildingName);
 
   function openNotice(): void {
     markRead([notice]);
@@ -30,29 +29,30 @@ export function NoticeRow({ notice }: { notice: ListedNotice }) {
   }
 
   return (
-    <Card style={tw`flex-row items-start p-0`}>
-      <Touchable
-        onPress={openNotice}
-        style={tw.style(
-          'flex-1 flex-row gap-3 py-3.5 pl-3.5',
-          notice.read && 'pr-3.5',
-        )}
-      >
+    <Card style={tw`p-0`}>
+      <Touchable onPress={openNotice} style={tw`flex-row gap-3 p-3.5`}>
         <IconTile icon={icon} tone={tone} />
         <View style={tw`flex-1 gap-0.5`}>
-          <Text variant={notice.read ? 'body' : 'label'}>
+          <Text variant={notice.read ? 'body' : 'label'} style={tw`pr-6`}>
             {t([`notices.kinds.${notice.kind}`, 'notices.unknownKind'], {
               actorName: notice.actorName ?? t('notices.unknownActor'),
             })}
           </Text>
-          {subject ? <Text variant="secondary">{subject}</Text> : null}
+          {notice.jobTitle ? (
+            <Text variant="secondary" color="foreground">
+              {notice.jobTitle}
+            </Text>
+          ) : null}
           {notice.reason ? (
             <Text variant="secondary" color="foreground" numberOfLines={4}>
               {t('notices.reason', { reason: notice.reason })}
             </Text>
           ) : null}
-          <Text variant="caption" color="muted">
-            {format.formatDateTime(notice.createdAt)}
+          <Text variant="secondary">
+            {joinDetails(
+              notice.buildingName,
+              format.formatDateTime(notice.createdAt),
+            )}
           </Text>
         </View>
       </Touchable>
@@ -60,7 +60,7 @@ export function NoticeRow({ notice }: { notice: ListedNotice }) {
         <Touchable
           aria-label={t('notices.markRead')}
           onPress={() => markRead([notice])}
-          style={tw`items-center justify-center`}
+          style={tw`absolute right-0 top-0 items-center justify-center`}
         >
           <View style={tw`h-2.5 w-2.5 rounded-full bg-primary`} />
         </Touchable>
