@@ -1,8 +1,15 @@
 import { act, render, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'timers/promises';
 import App from '../../App';
 import { createFakeDevice } from './createFakeDevice';
 import { buildTokens, buildUser } from './factories';
 import { API_URL, createFakeApi } from './fakeApi';
+
+const SHEET_CLOSE_DURATION_MS = 300;
+
+// A closing sheet's timer survives unmounting. After this file's modules are
+// torn down, it would throw in the worker's next test file.
+afterAll(() => sleep(SHEET_CLOSE_DURATION_MS));
 
 /**
  * Renders the whole app against a fake API that syncs `records`. `prepare`
