@@ -86,7 +86,9 @@ export function buildJob(overrides = {}) {
     season: null,
     deadline: null,
     status: 'scheduled',
+    reporterId: null,
     photos: [],
+    quotes: [],
     acts: [],
     checklistTemplateId: null,
     buildingLocked: false,
@@ -96,6 +98,23 @@ export function buildJob(overrides = {}) {
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     windowTime: null,
+    version: 1,
+    ...overrides,
+  };
+}
+
+export function buildQuote(overrides = {}) {
+  return {
+    id: randomUUID(),
+    jobId: randomUUID(),
+    amount: '2480',
+    currency: 'EUR',
+    text: 'New plate exchanger, gaskets and labour.',
+    status: 'pending',
+    decidedBy: null,
+    decidedAt: null,
+    rejectReason: null,
+    createdAt: CREATED_AT,
     version: 1,
     ...overrides,
   };

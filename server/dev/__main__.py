@@ -3,6 +3,7 @@
 import asyncio
 import shutil
 
+import time_machine
 import typer
 import uvicorn
 
@@ -31,8 +32,10 @@ def prepare(demo_data: bool = True) -> None:
 
 @cli.command()
 @report_errors()
-def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
-    """Run the API with development settings."""
+def serve(host: str = "127.0.0.1", port: int = 8000, start_time: float | None = None) -> None:
+    """Run the API with development settings. Its clock runs on from a Unix `start_time`."""
+    if start_time is not None:
+        time_machine.travel(start_time).start()
     uvicorn.run(create_app(load_dev_settings()), host=host, port=port, access_log=False)
 
 

@@ -11,6 +11,7 @@ from plantroom.acts.routes import router as acts_router
 from plantroom.auth.routes import router as auth_router
 from plantroom.book.routes import router as book_router
 from plantroom.buildings.routes import router as buildings_router
+from plantroom.client_requests.routes import router as client_requests_router
 from plantroom.companies.routes import router as companies_router
 from plantroom.core.body_limit import BodyLimitMiddleware
 from plantroom.core.database import create_database_engine
@@ -23,6 +24,7 @@ from plantroom.live.routes import router as live_router
 from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
 from plantroom.notices.routes import router as notices_router
+from plantroom.quotes.routes import router as quotes_router
 from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
 from plantroom.sync.routes import router as sync_router
@@ -35,6 +37,7 @@ ROUTERS = [
     auth_router,
     book_router,
     buildings_router,
+    client_requests_router,
     companies_router,
     departments_router,
     health_router,
@@ -42,6 +45,7 @@ ROUTERS = [
     live_router,
     media_router,
     notices_router,
+    quotes_router,
     schedule_router,
     sync_router,
     templates_router,

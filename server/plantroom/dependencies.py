@@ -65,6 +65,7 @@ def require_role(*roles: Role) -> Callable[[Actor], Awaitable[Actor]]:
 
 StaffActor = Annotated[Actor, Depends(require_role(*STAFF_ROLES))]
 ManagerActor = Annotated[Actor, Depends(require_role(*MANAGER_ROLES))]
+ClientActor = Annotated[Actor, Depends(require_role(Role.PROPERTY_MANAGER))]
 AdminActor = Annotated[Actor, Depends(require_role(Role.ADMIN))]
 
 

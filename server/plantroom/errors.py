@@ -26,6 +26,13 @@ class ErrorCode(StrEnum):
     JOB_ALREADY_SUBMITTED = auto()
     JOB_ALREADY_APPROVED = auto()
     JOB_CANCELLED = auto()
+    JOB_ALREADY_SCHEDULED = auto()
+    QUOTE_PENDING = auto()
+    QUOTE_REVISED = auto()
+    QUOTE_WITHDRAWN = auto()
+    QUOTE_ALREADY_DECIDED = auto()
+    QUOTE_DEADLINE_CHANGED = auto()
+    SLOT_IN_PAST = auto()
     VISIT_CONTENT_DIFFERS = auto()
     ACT_ALREADY_DECIDED = auto()
     ACT_DECISION_NOT_ALLOWED = auto()
@@ -64,6 +71,7 @@ class FieldErrorCode(StrEnum):
     ARCHIVED = auto()
     NOT_ASSIGNABLE = auto()
     BEFORE_START = auto()
+    IN_PAST = auto()
     HOLIDAY_OVERLAP = auto()
     SHIFT_OVERLAP = auto()
     WRONG_PASSWORD = auto()
@@ -92,6 +100,12 @@ _CODES_BY_STATUS = {
         ErrorCode.JOB_ALREADY_SUBMITTED,
         ErrorCode.JOB_ALREADY_APPROVED,
         ErrorCode.JOB_CANCELLED,
+        ErrorCode.JOB_ALREADY_SCHEDULED,
+        ErrorCode.QUOTE_PENDING,
+        ErrorCode.QUOTE_REVISED,
+        ErrorCode.QUOTE_WITHDRAWN,
+        ErrorCode.QUOTE_ALREADY_DECIDED,
+        ErrorCode.QUOTE_DEADLINE_CHANGED,
         ErrorCode.VISIT_CONTENT_DIFFERS,
         ErrorCode.ACT_ALREADY_DECIDED,
         ErrorCode.ACT_DECISION_NOT_ALLOWED,
@@ -105,6 +119,7 @@ _CODES_BY_STATUS = {
     422: [
         ErrorCode.VALIDATION_FAILED,
         ErrorCode.INVALID_CURSOR,
+        ErrorCode.SLOT_IN_PAST,
         ErrorCode.TOO_MANY_PHOTOS,
         ErrorCode.MEDIA_MISSING,
         ErrorCode.MEDIA_EMPTY,

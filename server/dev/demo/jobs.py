@@ -10,7 +10,8 @@ from dev.demo.workspace import Workspace
 from plantroom.buildings.schemas import EquipmentKind
 from plantroom.jobs.models import Job
 from plantroom.jobs.planning import create_job, update_job
-from plantroom.jobs.schemas import JobCreate, JobType, JobUpdate, Season
+from plantroom.jobs.schemas import JobCreate, JobType, JobUpdate
+from plantroom.jobs.seasons import Season
 from plantroom.jobs.service import add_job_photos, cancel_job, start_job
 
 

@@ -24,6 +24,13 @@ async def get_building(session: AsyncSession, *, actor: Actor, building_id: UUID
     return await get_record(session, select_visible_buildings(actor), building_id)
 
 
+async def require_active_building(
+    session: AsyncSession, *, actor: Actor, building_id: UUID
+) -> None:
+    if (await get_building(session, actor=actor, building_id=building_id)).archived:
+        raise ApiError(ErrorCode.BUILDING_ARCHIVED, f"building {building_id} is archived")
+
+
 async def get_linked_user_ids(
     session: AsyncSession, *, building_id: UUID, kind: LinkKind
 ) -> set[UUID]:

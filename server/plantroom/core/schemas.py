@@ -127,6 +127,13 @@ Quantity = Annotated[
     _DECIMAL_SERIALIZER,
     _DECIMAL_SCHEMA,
 ]
+Amount = Annotated[
+    Decimal,
+    Field(gt=0, lt=_DECIMAL_UPPER_BOUND, decimal_places=limits.MAX_AMOUNT_DECIMAL_PLACES),
+    AfterValidator(_normalize_decimal),
+    _DECIMAL_SERIALIZER,
+    _DECIMAL_SCHEMA,
+]
 
 _EMPTY_TO_NONE = AfterValidator(lambda text: text or None)
 

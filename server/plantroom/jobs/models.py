@@ -15,7 +15,8 @@ from plantroom.core.models import (
     create_foreign_key,
     create_index,
 )
-from plantroom.jobs.schemas import JobEventKind, JobStatus, JobType, Season
+from plantroom.jobs.schemas import JobEventKind, JobStatus, JobType
+from plantroom.jobs.seasons import Season
 
 
 class Job(Synced, Versioned, Record, table=True):
@@ -23,6 +24,7 @@ class Job(Synced, Versioned, Record, table=True):
     __table_args__ = (
         create_foreign_key("building_id", "buildings"),
         create_foreign_key("assignee_id", "users"),
+        create_foreign_key("reporter_id", "users"),
         create_foreign_key("checklist_template_id", "templates"),
         create_index("number", unique=True),
         create_index("revision", "id"),
@@ -38,6 +40,7 @@ class Job(Synced, Versioned, Record, table=True):
     title: str
     description: str = ""
     assignee_id: UUID | None = None
+    reporter_id: UUID | None = None
     agreed_time: datetime | None = None
     season: Season | None = Field(default=None, sa_type=create_enum_type(Season))
     deadline: date | None = None

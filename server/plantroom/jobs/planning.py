@@ -18,13 +18,9 @@ from plantroom.core.records import apply_changes, get_record, require_version
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.jobs.events import record_job_event
 from plantroom.jobs.models import Job, JobAssignment
-from plantroom.jobs.rules import (
-    EDITABLE_STATUSES,
-    calculate_planning_status,
-    calculate_season_deadline,
-    require_status,
-)
-from plantroom.jobs.schemas import JobCreate, JobEventKind, JobUpdate
+from plantroom.jobs.rules import EDITABLE_STATUSES, calculate_planning_status, require_status
+from plantroom.jobs.schemas import JobCreate, JobEventKind, JobStatus, JobUpdate
+from plantroom.jobs.seasons import calculate_season_deadline
 from plantroom.jobs.visibility import select_visible_jobs
 from plantroom.mail.service import queue_new_job_mail
 from plantroom.notices.schemas import NoticeKind
@@ -125,6 +121,8 @@ async def update_job(session: AsyncSession, *, actor: Actor, job_id: UUID, body:
         return job
     if "building_id" in changes and job.building_locked:
         raise ApiError(ErrorCode.JOB_BUILDING_LOCKED, f"job {job.number} was quoted or assigned")
+    if job.status == JobStatus.QUOTED and (changes.get("agreed_time") or changes.get("season")):
+        raise ApiError(ErrorCode.QUOTE_PENDING, f"job {job.number} has a pending quote")
     await _validate_references(session, actor=actor, values=changes)
     await _add_season_deadline(session, actor=actor, values=changes)
 

@@ -1,29 +1,18 @@
-"""The status flow and the season deadlines."""
-
-from calendar import monthrange
-from datetime import date
+"""The status flow of a job."""
 
 from plantroom.errors import ApiError, ErrorCode
 from plantroom.jobs.models import Job
-from plantroom.jobs.schemas import JobStatus, Season
+from plantroom.jobs.schemas import JobStatus
 
 CLOSED_STATUSES = (JobStatus.APPROVED, JobStatus.CANCELLED)
 WORKABLE_STATUSES = (JobStatus.SCHEDULED, JobStatus.IN_PROGRESS)
 EDITABLE_STATUSES = (JobStatus.DRAFT, JobStatus.QUOTED, *WORKABLE_STATUSES)
 
-_LAST_MONTH_BY_SEASON = {Season.SPRING: 5, Season.SUMMER: 8, Season.AUTUMN: 11, Season.WINTER: 2}
 _ERROR_CODE_BY_STATUS = {
     JobStatus.SUBMITTED: ErrorCode.JOB_ALREADY_SUBMITTED,
     JobStatus.APPROVED: ErrorCode.JOB_ALREADY_APPROVED,
     JobStatus.CANCELLED: ErrorCode.JOB_CANCELLED,
 }
-
-
-def calculate_season_deadline(*, season: Season, today: date) -> date:
-    """Return the season's next last day, which may be `today`."""
-    month = _LAST_MONTH_BY_SEASON[season]
-    year = today.year if today.month <= month else today.year + 1
-    return date(year, month, monthrange(year, month)[1])
 
 
 def calculate_planning_status(job: Job) -> JobStatus:

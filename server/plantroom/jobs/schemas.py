@@ -9,20 +9,15 @@ from pydantic import AwareDatetime, Field, StringConstraints
 from plantroom import limits
 from plantroom.acts.schemas import ActSummary, ClientActSummary, ConflictReason
 from plantroom.core.schemas import OMITTED, LongText, RequestModel, ResponseModel, UpdateModel
+from plantroom.jobs.seasons import Season
 from plantroom.media.schemas import UNIQUE_PHOTO_KEYS, PhotoInput, PhotoRead
+from plantroom.quotes.schemas import QuoteRead
 from plantroom.visits.schemas import VisitRead
 
 
 class JobType(StrEnum):
     JOB = "job"
     REQUEST = "request"
-
-
-class Season(StrEnum):
-    SPRING = "spring"
-    SUMMER = "summer"
-    AUTUMN = "autumn"
-    WINTER = "winter"
 
 
 class JobStatus(StrEnum):
@@ -48,6 +43,12 @@ class JobEventKind(StrEnum):
     APPROVED = "approved"
     REJECTED = "rejected"
     DISMISSED = "dismissed"
+    # The details of these two hold the amount, which technicians must not receive.
+    QUOTE_ATTACHED = "quoteAttached"
+    QUOTE_REVISED = "quoteRevised"
+    QUOTE_WITHDRAWN = "quoteWithdrawn"
+    QUOTE_APPROVED = "quoteApproved"
+    QUOTE_REJECTED = "quoteRejected"
     CANCELLED = "cancelled"
 
 
@@ -100,7 +101,11 @@ class ClientJobRead(ResponseModel):
     season: Season | None
     deadline: date | None
     status: JobStatus
+    reporter_id: UUID | None = Field(description="The property manager who reported the problem.")
     photos: list[PhotoRead]
+    quotes: list[QuoteRead] = Field(
+        description="Oldest first, without withdrawn ones. Empty for a technician."
+    )
     acts: Sequence[ClientActSummary] = Field(description="Approved acts, oldest first.")
     created_at: datetime
     updated_at: datetime

@@ -10,6 +10,9 @@ from plantroom.auth.actor import Actor
 from plantroom.core.records import create_response, load_children
 from plantroom.jobs.models import Job, JobPhoto
 from plantroom.jobs.schemas import ClientJobRead, JobRead, JobStatus
+from plantroom.quotes.models import Quote
+from plantroom.quotes.schemas import QuoteStatus
+from plantroom.quotes.visibility import select_visible_quotes
 from plantroom.visits.serializers import serialize_visits
 
 
@@ -41,6 +44,14 @@ async def serialize_jobs(
         parent_column="job_id",
         parent_ids=ids,
     )
+    quotes = await load_children(
+        session,
+        select_visible_quotes(actor)
+        .where(Quote.status != QuoteStatus.WITHDRAWN)
+        .order_by(col(Quote.created_at)),
+        parent_column="job_id",
+        parent_ids=ids,
+    )
     rework_acts = [act for job in jobs if (act := _find_rework_act(job, acts[job.id]))]
     rework_visits = {
         visit.job_id: visit for visit in await serialize_visits(session, actor, rework_acts)
@@ -53,6 +64,7 @@ async def serialize_jobs(
             job,
             photos=photos[job.id],
             acts=acts[job.id],
+            quotes=quotes[job.id],
             conflict=conflict_reason is not None,
             conflict_reason=conflict_reason,
             rework_visit=rework_visits.get(job.id),

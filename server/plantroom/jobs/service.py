@@ -10,7 +10,7 @@ from plantroom import limits
 from plantroom.acts.models import Act
 from plantroom.acts.schemas import ActStatus, ConflictReason
 from plantroom.auth.actor import Actor
-from plantroom.buildings.service import get_building
+from plantroom.buildings.service import require_active_building
 from plantroom.core.records import get_record
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.jobs.events import record_job_event
@@ -22,6 +22,7 @@ from plantroom.media.schemas import PhotoInput
 from plantroom.media.service import require_attachable_media
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices
+from plantroom.quotes.service import withdraw_pending_quote
 
 
 async def get_job(session: AsyncSession, *, actor: Actor, job_id: UUID) -> Job:
@@ -33,9 +34,7 @@ async def start_job(session: AsyncSession, *, actor: Actor, job_id: UUID) -> Job
     if job.assignee_id != actor.id:
         raise ApiError(ErrorCode.FORBIDDEN, f"job {job.number} is not assigned to user {actor.id}")
     require_status(job, WORKABLE_STATUSES)
-    building = await get_building(session, actor=actor, building_id=job.building_id)
-    if building.archived:
-        raise ApiError(ErrorCode.BUILDING_ARCHIVED, f"building {building.id} is archived")
+    await require_active_building(session, actor=actor, building_id=job.building_id)
 
     if job.status == JobStatus.SCHEDULED:
         job.status = JobStatus.IN_PROGRESS
@@ -49,6 +48,7 @@ async def cancel_job(session: AsyncSession, *, actor: Actor, job_id: UUID) -> Jo
         return job
     require_status(job, (*EDITABLE_STATUSES, JobStatus.SUBMITTED))
 
+    await withdraw_pending_quote(session, actor=actor, job=job)
     job.status = JobStatus.CANCELLED
     # An undecided act can no longer go back for rework, but can be approved or dismissed.
     await session.exec(

@@ -2,8 +2,7 @@ from datetime import date
 
 import pytest
 
-from plantroom.jobs.rules import calculate_season_deadline
-from plantroom.jobs.schemas import Season
+from plantroom.jobs.seasons import Season, calculate_season_deadline
 
 
 @pytest.mark.parametrize(

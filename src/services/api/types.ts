@@ -9,6 +9,7 @@ export type SyncPage = Schemas['SyncPage'];
 export type Company = Schemas['CompanyRead'];
 export type Department = Schemas['DepartmentRead'];
 export type Template = Schemas['TemplateRead'];
+export type Quote = Schemas['QuoteRead'];
 export type Notice = Schemas['NoticeRead'];
 
 // Property managers receive these without the internal fields.
