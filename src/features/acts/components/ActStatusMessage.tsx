@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsManager } from '@/features/workspace';
+import { ACT_STATUS_TONES, useIsManager } from '@/features/workspace';
 import type { ActSummary } from '@/services/api/types';
 import { useRecord } from '@/services/workspace/hooks';
 import { InlineMessage } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
-
-import { ACT_STATUS_TONES } from '../constants/actStatuses';
 
 /** States the decision, or what stands between the act and its decision. */
 export function ActStatusMessage({ act }: { act: ActSummary }) {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ACT_STATUS_TONES } from '@/features/workspace';
 import type { ActSummary } from '@/services/api/types';
 import { Pill } from '@/shared/components';
-
-import { ACT_STATUS_TONES } from '../constants/actStatuses';
 
 export function ActStatusPill({ status }: { status: ActSummary['status'] }) {
   const { t } = useTranslation();
