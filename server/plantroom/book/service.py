@@ -11,6 +11,7 @@ from plantroom.book.models import BookEntry
 from plantroom.book.schemas import BookEntryCreate, BookEntryPage, BookEntryRead
 from plantroom.buildings.service import get_building
 from plantroom.companies.service import get_company_date
+from plantroom.core.models import mark_changed
 from plantroom.core.pagination import Cursor, PageQuery, fetch_page
 from plantroom.jobs.models import Job
 
@@ -43,6 +44,8 @@ async def create_manual_entry(
         author_id=actor.id,
     )
     session.add(entry)
+    # The app refetches a building's book only when a sync brings a change.
+    mark_changed(building)
     return entry
 
 
