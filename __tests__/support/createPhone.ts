@@ -1,3 +1,4 @@
+import { openWebSocket } from '@/services/live/socket';
 import { SessionManager } from '@/services/session/SessionManager';
 import { buildUser } from './factories';
 import { API_URL, createFakeApi } from './fakeApi';
@@ -19,7 +20,13 @@ export async function createPhone(records = {}) {
     files: createMemoryFileStore(api.fetch),
   };
   const createManager = () =>
-    new SessionManager({ apiUrl: API_URL, device, fetch: api.fetch, clock });
+    new SessionManager({
+      apiUrl: API_URL,
+      device,
+      fetch: api.fetch,
+      openSocket: openWebSocket,
+      clock,
+    });
 
   const phone = {
     user,

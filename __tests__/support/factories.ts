@@ -20,6 +20,7 @@ export function buildUser(overrides = {}) {
     role: 'technician',
     departmentId: null,
     active: true,
+    hasPassword: true,
     version: 1,
     ...overrides,
   };

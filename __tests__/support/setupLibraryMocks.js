@@ -16,3 +16,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
   };
 });
+
+globalThis.WebSocket = require('./FakeWebSocket').FakeWebSocket;

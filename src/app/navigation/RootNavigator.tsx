@@ -5,7 +5,11 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { SignInScreen } from '@/features/auth';
+import {
+  ForgotPasswordScreen,
+  PasswordCodeScreen,
+  SignInScreen,
+} from '@/features/auth';
 import { ConfirmProvider } from '@/shared/components';
 import { useTheme } from '@/theme';
 
@@ -47,7 +51,17 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           {isSignedIn ? (
             signedInScreens
           ) : (
-            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen
+                name="ForgotPassword"
+                component={ForgotPasswordScreen}
+              />
+              <Stack.Screen
+                name="PasswordCode"
+                component={PasswordCodeScreen}
+              />
+            </>
           )}
         </Stack.Navigator>
       </ConfirmProvider>

@@ -4,6 +4,7 @@ import { logIn, logOut, type Credentials } from '../api/endpoints/auth.api';
 import { createTransport, type Fetch, type Transport } from '../api/transport';
 import type { AuthTokens } from '../api/types';
 import type { DeviceServices } from '../device/types';
+import type { OpenSocket } from '../live/socket';
 import type { Clock } from '../runtime/clock';
 import { logFailure } from '../runtime/logFailure';
 import { Observable } from '../runtime/Observable';
@@ -22,6 +23,7 @@ export interface SessionManagerOptions {
   apiUrl: string;
   device: Pick<DeviceServices, 'storage' | 'tokenStore' | 'files'>;
   fetch: Fetch;
+  openSocket: OpenSocket;
   clock: Clock;
 }
 

@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useDevice } from '../device/DeviceContext';
+import { openWebSocket } from '../live/socket';
 import { systemClock } from '../runtime/clock';
 import { useObservable } from '../runtime/useObservable';
 import { useRequiredContext } from '../runtime/useRequiredContext';
@@ -24,6 +25,7 @@ export function SessionProvider({ apiUrl, children }: SessionProviderProps) {
         apiUrl,
         device,
         fetch: (request, init) => fetch(request, init),
+        openSocket: openWebSocket,
         clock: systemClock,
       }),
   );

@@ -8,6 +8,8 @@ import { createWriteSender } from '../api/writeRequest';
 import type { DeviceServices } from '../device/types';
 import { DraftStore } from '../drafts/DraftStore';
 import { getDraftMediaKeys } from '../drafts/types';
+import { LiveUpdates } from '../live/LiveUpdates';
+import type { OpenSocket } from '../live/socket';
 import {
   createFileDownloader,
   type FileDownloader,
@@ -30,6 +32,7 @@ interface WorkspaceOptions {
   userId: string;
   session: DeviceSession;
   transport: Transport;
+  openSocket: OpenSocket;
   device: Pick<DeviceServices, 'storage' | 'files'>;
   clock: Clock;
 }
@@ -42,6 +45,7 @@ export class Workspace {
   readonly downloadFile: FileDownloader;
   readonly cache: RecordCache;
   readonly sync: SyncEngine;
+  readonly live: LiveUpdates;
   readonly outbox: Outbox;
   readonly drafts: DraftStore;
   readonly media: MediaStore;
@@ -55,6 +59,7 @@ export class Workspace {
     userId,
     session,
     transport,
+    openSocket,
     device,
     clock,
   }: WorkspaceOptions) {
@@ -79,6 +84,13 @@ export class Workspace {
       fetchPage: since => fetchSyncPage(this.api, since),
       onSynced: epoch => this.reconcileAfterSync(epoch),
     });
+    this.live = new LiveUpdates({
+      apiUrl,
+      session,
+      openSocket,
+      clock,
+      syncCache: () => this.sync.run(),
+    });
     this.outbox = new Outbox({
       store: this.outboxStore,
       media: this.media,
@@ -100,6 +112,7 @@ export class Workspace {
 
   start(): void {
     this.refresh();
+    this.live.connect();
     this.media
       .removeFiles({
         exceptKeys: new Set([
@@ -121,6 +134,7 @@ export class Workspace {
 
   stop(): void {
     this.session.close();
+    this.live.stop();
     this.sync.stop();
     this.outbox.stop();
   }

@@ -46,6 +46,7 @@ function useRefreshTriggers(
   useEffect(() => {
     const refresh = (): void => {
       workspace.refresh();
+      workspace.live.connect();
       queryClient.refetchQueries({
         type: 'active',
         predicate: query => query.state.status === 'error',
@@ -63,6 +64,8 @@ function useRefreshTriggers(
     const appStateSubscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
         refresh();
+      } else if (state === 'background') {
+        workspace.live.disconnect();
       }
     });
     return () => {

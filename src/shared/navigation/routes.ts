@@ -13,6 +13,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
+  ForgotPassword: { email: string };
+  PasswordCode: { purpose: 'invitation' | 'reset'; email: string };
   Home: NavigatorScreenParams<TabParamList> | undefined;
 
   Profile: undefined;

@@ -28,6 +28,18 @@ export function requiredEmail(maxLength: number) {
   });
 }
 
+/** Not trimmed: spaces are part of a password. */
+export function requiredPassword(minLength: number, maxLength: number) {
+  return string()
+    .defined()
+    .min(minLength, () =>
+      i18n.t('common.validation.tooShort', { min: minLength }),
+    )
+    .max(maxLength, () =>
+      i18n.t('common.validation.tooLong', { max: maxLength }),
+    );
+}
+
 /** For a select, picker or date field, whose empty value is `''`. */
 export function requiredChoice<Value extends string = string>() {
   return string<Value>().required(() => i18n.t('common.validation.choose'));

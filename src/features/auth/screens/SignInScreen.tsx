@@ -11,13 +11,14 @@ import {
   ScreenFrame,
   Text,
 } from '@/shared/components';
+import type { ScreenProps } from '@/shared/navigation/routes';
 import { useTheme } from '@/theme';
 
 import { BrandHero } from '../components/BrandHero';
 import { LanguageSegments } from '../components/LanguageSegments';
 import { useSignInForm } from '../hooks/useSignInForm';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
@@ -74,11 +75,32 @@ export function SignInScreen() {
             onPress={signIn}
             style={tw`mt-1`}
           />
+          <Button
+            variant="plain"
+            label={t('auth.forgotPassword')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', {
+                email: form.getValues('email'),
+              })
+            }
+          />
         </View>
         <View style={tw`grow justify-end gap-3 p-6`}>
-          <Text variant="secondary" style={tw`text-center`}>
-            {t('auth.accountHint')}
-          </Text>
+          <View>
+            <Text variant="secondary" style={tw`text-center`}>
+              {t('auth.accountHint')}
+            </Text>
+            <Button
+              variant="plain"
+              label={t('auth.hasInvitation')}
+              onPress={() =>
+                navigation.navigate('PasswordCode', {
+                  purpose: 'invitation',
+                  email: form.getValues('email'),
+                })
+              }
+            />
+          </View>
           <LanguageSegments />
         </View>
       </ScrollView>

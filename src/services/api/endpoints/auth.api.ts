@@ -1,5 +1,5 @@
 import { readData, type ApiClient } from '../client';
-import type { AuthTokens } from '../types';
+import type { AuthTokens, Schemas } from '../types';
 
 export interface Credentials {
   email: string;
@@ -22,4 +22,18 @@ export async function logOut(
   refreshToken: string,
 ): Promise<void> {
   await readData(api.POST('/auth/logout', { body: { refreshToken } }));
+}
+
+export async function requestResetCode(
+  api: ApiClient,
+  email: string,
+): Promise<void> {
+  await readData(api.POST('/auth/reset-code', { body: { email } }));
+}
+
+export function resetPassword(
+  api: ApiClient,
+  body: Schemas['PasswordReset'],
+): Promise<AuthTokens> {
+  return readData(api.POST('/auth/reset-password', { body }));
 }
