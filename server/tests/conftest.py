@@ -6,7 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, text
 
 from dev.databases import (
     create_database_if_missing,
@@ -19,6 +19,7 @@ from plantroom.auth import passwords
 from plantroom.core.database import get_driver_url
 from plantroom.migrations.runner import migrate_database
 from plantroom.settings import Settings
+from tests.support.mail import Mailbox
 from tests.support.workspace import create_workspace
 
 
@@ -72,6 +73,15 @@ def connection(engine):
     """SQL as the owner of the tables, for what the API does not expose. It is rolled back."""
     with engine.connect() as connection:
         yield connection
+
+
+@pytest.fixture
+def mailbox(settings, engine, workspace):
+    """Runs worker tasks and receives their mail. Other companies' queued mail is discarded."""
+    with engine.begin() as connection:
+        statement = text("DELETE FROM queued_mails WHERE company_id <> :id")
+        connection.execute(statement, {"id": workspace.company_id})
+    return Mailbox(settings)
 
 
 @pytest.fixture
