@@ -28,6 +28,10 @@ const TAB_ICONS: Record<TabName, { focused: IconName; unfocused: IconName }> = {
     focused: 'check-decagram',
     unfocused: 'check-decagram-outline',
   },
+  ScheduleTab: {
+    focused: 'calendar-month',
+    unfocused: 'calendar-month-outline',
+  },
   NoticesTab: { focused: 'bell', unfocused: 'bell-outline' },
   MoreTab: { focused: 'dots-horizontal', unfocused: 'dots-horizontal' },
 };

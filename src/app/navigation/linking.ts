@@ -16,6 +16,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       JobDetail: 'jobs/:jobId',
       BuildingDetail: 'buildings/:buildingId',
       ActReview: 'visits/:visitId',
+      ScheduleRequest: 'schedule-requests/:requestId',
       Notices: 'notices',
       Uploads: 'uploads',
     },

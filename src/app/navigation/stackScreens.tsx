@@ -13,6 +13,12 @@ import { DepartmentsScreen } from '@/features/departments';
 import { JobDetailScreen, JobFormScreen, JobListScreen } from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
+import {
+  ScheduleRequestFormScreen,
+  ScheduleRequestScreen,
+  ScheduleRequestsScreen,
+  ShiftFormScreen,
+} from '@/features/schedule';
 import { TemplateFormScreen, TemplatesScreen } from '@/features/templates';
 import { UploadsScreen } from '@/features/uploads';
 import {
@@ -66,5 +72,12 @@ export const signedInScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Departments" component={DepartmentsScreen} />
     <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+    <Stack.Screen
+      name="ScheduleRequestForm"
+      component={ScheduleRequestFormScreen}
+    />
+    <Stack.Screen name="ScheduleRequest" component={ScheduleRequestScreen} />
+    <Stack.Screen name="ScheduleRequests" component={ScheduleRequestsScreen} />
+    <Stack.Screen name="ShiftForm" component={ShiftFormScreen} />
   </>
 );

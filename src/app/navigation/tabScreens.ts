@@ -5,6 +5,7 @@ import { BuildingsScreen, MyTableScreen } from '@/features/buildings';
 import { JobsScreen, MyJobsScreen } from '@/features/jobs';
 import { MenuScreen } from '@/features/more';
 import { NoticesScreen } from '@/features/notices';
+import { ScheduleScreen, usePendingRequestCount } from '@/features/schedule';
 import { type TabName, useUnreadNoticeCount } from '@/features/workspace';
 
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
@@ -14,12 +15,14 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   MyJobsTab: MyJobsScreen,
   BuildingsTab: BuildingsScreen,
   MyTableTab: MyTableScreen,
+  ScheduleTab: ScheduleScreen,
   MoreTab: MenuScreen,
 };
 
 export function useTabBadgeCounts(): Partial<Record<TabName, number>> {
   return {
     ApprovalsTab: useUndecidedActCount(),
+    ScheduleTab: usePendingRequestCount(),
     NoticesTab: useUnreadNoticeCount(),
   };
 }

@@ -10,6 +10,8 @@ export type Company = Schemas['CompanyRead'];
 export type Department = Schemas['DepartmentRead'];
 export type Template = Schemas['TemplateRead'];
 export type Quote = Schemas['QuoteRead'];
+export type Shift = Schemas['ShiftRead'];
+export type ScheduleRequest = Schemas['ScheduleRequestRead'];
 export type Notice = Schemas['NoticeRead'];
 
 // Property managers receive these without the internal fields.

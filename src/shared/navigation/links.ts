@@ -7,6 +7,10 @@ export function createJobLink(jobId: string): string {
   return `${LINK_PREFIX}jobs/${jobId}`;
 }
 
+export function createScheduleRequestLink(requestId: string): string {
+  return `${LINK_PREFIX}schedule-requests/${requestId}`;
+}
+
 export function createVisitLink(visitId: string): string {
   return `${LINK_PREFIX}visits/${visitId}`;
 }

@@ -7,6 +7,7 @@ export type TabParamList = {
   BuildingsTab: undefined;
   MyTableTab: undefined;
   ApprovalsTab: undefined;
+  ScheduleTab: undefined;
   NoticesTab: undefined;
   MoreTab: undefined;
 };
@@ -53,6 +54,11 @@ export type RootStackParamList = {
   Signature: { visitId: string };
 
   ActReview: { visitId: string };
+
+  ShiftForm: { date: string; userId?: string; shiftId?: string };
+  ScheduleRequests: undefined;
+  ScheduleRequest: { requestId: string };
+  ScheduleRequestForm: { date?: string } | undefined;
 
   PhotoGallery: { remoteKeys: string[]; initialIndex: number };
   PdfDocument: { remoteKey: string; title: string };

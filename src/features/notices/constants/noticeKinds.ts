@@ -1,6 +1,10 @@
 import type { Notice } from '@/services/api/types';
 import type { IconName } from '@/shared/components';
-import { createJobLink, createVisitLink } from '@/shared/navigation/links';
+import {
+  createJobLink,
+  createScheduleRequestLink,
+  createVisitLink,
+} from '@/shared/navigation/links';
 import type { Tone } from '@/theme';
 
 import type { ListedNotice } from '../utils/noticeList';
@@ -20,8 +24,8 @@ function getActLink({ visitId }: ListedNotice): string | null {
   return visitId && createVisitLink(visitId);
 }
 
-function getNoLink(): null {
-  return null;
+function getScheduleRequestLink({ refId }: ListedNotice): string {
+  return createScheduleRequestLink(refId);
 }
 
 const NOTICE_KINDS: Record<Notice['kind'], NoticeKindDefinition> = {
@@ -66,12 +70,12 @@ const NOTICE_KINDS: Record<Notice['kind'], NoticeKindDefinition> = {
   scheduleRequestFiled: {
     icon: 'calendar-question',
     tone: 'review',
-    getLink: getNoLink,
+    getLink: getScheduleRequestLink,
   },
   scheduleRequestDecided: {
     icon: 'calendar-check',
     tone: 'primary',
-    getLink: getNoLink,
+    getLink: getScheduleRequestLink,
   },
 };
 

@@ -10,6 +10,8 @@ export interface ListProps<Item> extends Pick<
 > {
   /** Scrolls with the rows, and stays visible when there are none. */
   header?: ReactElement | null;
+  /** The rows join each other and the toolbar with no gap, as in a table. */
+  isContinuous?: boolean;
   /** An `EmptyState` or a `NoResultsState`. */
   empty: ReactElement;
 }
@@ -32,6 +34,7 @@ function RowGap() {
 export function RefreshableList<Item>({
   header,
   empty,
+  isContinuous = false,
   onRefresh,
   ...listProps
 }: RefreshableListProps<Item>) {
@@ -51,9 +54,12 @@ export function RefreshableList<Item>({
         header ? <View style={tw`gap-2.5 pb-2.5`}>{header}</View> : null
       }
       ListEmptyComponent={empty}
-      ItemSeparatorComponent={RowGap}
+      ItemSeparatorComponent={isContinuous ? undefined : RowGap}
       // The bottom padding lets the last row scroll clear of a floating button.
-      contentContainerStyle={tw`grow px-4 pb-20 pt-3`}
+      contentContainerStyle={tw.style(
+        'grow px-4 pb-20',
+        !isContinuous && 'pt-3',
+      )}
       keyboardShouldPersistTaps="handled"
       // Otherwise a row that is added at the top stays out of view.
       maintainVisibleContentPosition={{ disabled: true }}

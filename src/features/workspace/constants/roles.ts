@@ -7,11 +7,18 @@ const MANAGER_TABS: TabName[] = [
   'JobsTab',
   'BuildingsTab',
   'ApprovalsTab',
+  'ScheduleTab',
   'MoreTab',
 ];
 
 export const TABS_BY_ROLE: Record<Role, TabName[]> = {
-  technician: ['MyJobsTab', 'MyTableTab', 'NoticesTab', 'MoreTab'],
+  technician: [
+    'MyJobsTab',
+    'MyTableTab',
+    'ScheduleTab',
+    'NoticesTab',
+    'MoreTab',
+  ],
   manager: MANAGER_TABS,
   admin: MANAGER_TABS,
   propertyManager: ['MyTableTab', 'MoreTab'],

@@ -11,6 +11,7 @@ import media from './media.json';
 import more from './more.json';
 import notices from './notices.json';
 import reminders from './reminders.json';
+import schedule from './schedule.json';
 import templates from './templates.json';
 import uploads from './uploads.json';
 import users from './users.json';
@@ -32,6 +33,7 @@ export const en = {
   more,
   notices,
   reminders,
+  schedule,
   templates,
   uploads,
   users,

@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsManager } from '@/features/workspace';
+import type { User } from '@/services/api/types';
+import { useWorkspace } from '@/services/workspace/hooks';
+import { Text } from '@/shared/components';
+import { useTheme } from '@/theme';
+
+import type { CellSelection } from '../hooks/useScheduleScreen';
+import { abbreviateName, isActiveStaff } from '../utils/gridRows';
+import type { UserSchedule } from '../utils/userSchedule';
+import { GridCell } from './GridCell';
+import { GridLine } from './GridLine';
+
+interface UserRowProps {
+  user: User;
+  schedule: UserSchedule;
+  dates: string[];
+  isOnDuty: boolean;
+  onSelectCell(cell: CellSelection, isEmpty: boolean): void;
+}
+
+export const UserRow = memo(function UserRowContent({
+  user,
+  schedule,
+  dates,
+  isOnDuty,
+  onSelectCell,
+}: UserRowProps) {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const isManager = useIsManager();
+  const isViewer = useWorkspace().userId === user.id;
+  const name = (
+    <>
+      <Text
+        variant="secondaryStrong"
+        color={isViewer ? 'primary' : 'foreground'}
+        numberOfLines={2}
+      >
+        {abbreviateName(user.fullName)}
+      </Text>
+      {isOnDuty && (
+        <Text variant="caption" color="success" style={tw`text-[11px]`}>
+          {t('schedule.onDutyMark')}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <View style={tw`border-x border-border bg-surface`}>
+      <GridLine name={name}>
+        {dates.map((date, index) => (
+          <GridCell
+            key={index}
+            userName={user.fullName}
+            schedule={schedule}
+            date={date}
+            canAdd={isViewer || (isManager && isActiveStaff(user))}
+            onPress={isEmpty =>
+              onSelectCell({ userId: user.id, date }, isEmpty)
+            }
+          />
+        ))}
+      </GridLine>
+    </View>
+  );
+});

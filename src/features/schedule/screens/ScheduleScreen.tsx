@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CachedList, TabScreen } from '@/features/workspace';
+import { NoResultsState } from '@/shared/components';
+
+import { ApprovalSheet } from '../components/ApprovalSheet';
+import { CopyResultSheet } from '../components/CopyResultSheet';
+import { DaySheet } from '../components/DaySheet';
+import { ScheduleListItem } from '../components/ScheduleListItem';
+import { ScheduleToolbar } from '../components/ScheduleToolbar';
+import { WeekPlaceholder } from '../components/WeekPlaceholder';
+import { useScheduleScreen } from '../hooks/useScheduleScreen';
+
+export function ScheduleScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const screen = useScheduleScreen();
+  const requestAction = {
+    label: t('schedule.requests.new'),
+    onPress: () => navigation.navigate('ScheduleRequestForm'),
+  };
+  return (
+    <TabScreen
+      title={t('schedule.title')}
+      subtitle={screen.onDuty.summary}
+      toolbar={<ScheduleToolbar screen={screen} />}
+      fab={screen.isManager ? undefined : requestAction}
+      isScrollable={false}
+    >
+      <CachedList
+        isContinuous={screen.items.length > 0}
+        data={screen.items}
+        keyExtractor={item => item.id}
+        getItemType={item => item.type}
+        renderItem={({ item }) => (
+          <ScheduleListItem item={item} screen={screen} />
+        )}
+        empty={
+          screen.weekSchedules.schedules ? (
+            <NoResultsState
+              query={screen.query}
+              onClear={() => screen.setQuery('')}
+            />
+          ) : (
+            <WeekPlaceholder {...screen.weekSchedules} />
+          )
+        }
+      />
+      <DaySheet screen={screen} />
+      <ApprovalSheet actions={screen.requestActions} />
+      <CopyResultSheet {...screen.weekCopy} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { isSameMonth, isSameYear } from 'date-fns';
+
+import { type Formatter, parseDate } from '@/shared/utils';
+
+import { toTimeValue } from './localTime';
+import type { ShiftHours } from './userSchedule';
+
+/** `8–14 March` or `29 Mar – 4 Apr`. Hermes has no `formatRange`. */
+export function formatDateRange(
+  format: Formatter,
+  from: string,
+  to: string,
+): string {
+  const [start, end] = [parseDate(from), parseDate(to)];
+  if (!isSameMonth(start, end)) {
+    return `${format.formatShortDate(start)} – ${format.formatShortDate(end)}`;
+  }
+  const text = format.formatDateWith(end, {
+    day: 'numeric',
+    month: 'long',
+    year: isSameYear(end, new Date()) ? undefined : 'numeric',
+  });
+  return from === to
+    ? text
+    : text.replace(/\b\d{1,2}\b/, `${start.getDate()}–${end.getDate()}`);
+}
+
+/** `08:00–17:00` */
+export function formatHours(format: Formatter, hours: ShiftHours): string {
+  return format.formatTimeRange(
+    toTimeValue(hours.startTime),
+    toTimeValue(hours.endTime),
+  );
+}
+
+/** `08`, `08:30` or `8 AM` */
+export function formatCompactTime(format: Formatter, time: string): string {
+  return format.formatTime(toTimeValue(time)).replace(/[:.]00/, '');
+}
