@@ -13,6 +13,7 @@ import {
 import { useDisclosure } from '@/shared/hooks';
 
 import { useAccountStatus } from '../hooks/useAccountStatus';
+import { useResendInvitation } from '../hooks/useResendInvitation';
 import { SetPasswordForm } from './SetPasswordForm';
 
 export function AccountActions({ user }: { user: User }) {
@@ -20,6 +21,7 @@ export function AccountActions({ user }: { user: User }) {
   const navigation = useNavigation();
   const passwordSheet = useDisclosure();
   const { toggleActive, openJobCount, isBusy, error } = useAccountStatus(user);
+  const invitation = useResendInvitation(user);
   return (
     <>
       <SectionHeader title={t('users.account')} />
@@ -35,6 +37,16 @@ export function AccountActions({ user }: { user: User }) {
             }
           />
         )}
+        {user.active && !user.hasPassword && (
+          <ListRow
+            icon="email-outline"
+            tone="warning"
+            title={t('users.invitation.resend')}
+            subtitle={t('users.invitation.resendHint')}
+            hasChevron={false}
+            onPress={invitation.resend}
+          />
+        )}
         <ListRow
           icon="key-outline"
           title={t('users.password.setTitle')}
@@ -42,7 +54,7 @@ export function AccountActions({ user }: { user: User }) {
           onPress={passwordSheet.open}
         />
       </RowGroup>
-      <InlineMessage message={error} />
+      <InlineMessage message={error ?? invitation.error} />
       <Button
         label={t(user.active ? 'users.disable.action' : 'users.enable.action')}
         icon={user.active ? 'account-off-outline' : 'account-check-outline'}

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRequest } from '@/features/workspace';
@@ -18,7 +18,7 @@ export function useNewUserForm() {
   const goBack = useGoBack();
   const form = useForm({
     resolver: yupResolver(newUserSchema),
-    defaultValues: { ...getUserValues(), password: '' },
+    defaultValues: { ...getUserValues(), isInvited: false, password: '' },
   });
   const { run, isBusy, error } = useRequest(form);
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
@@ -26,17 +26,24 @@ export function useNewUserForm() {
   const save = form.handleSubmit(async values => {
     const result = await run(async () => {
       await createUser(api, {
-        ...values,
+        fullName: values.fullName,
+        email: values.email,
+        role: values.role,
         departmentId: values.departmentId || null,
+        password: values.isInvited ? null : values.password,
       });
       await sync.run();
     });
     if (result) {
-      showToast(t('users.form.created'));
+      showToast(
+        t(values.isInvited ? 'users.invitation.sent' : 'users.form.created'),
+      );
       allowLeaving();
       goBack();
     }
   });
 
-  return { form, save, isBusy, error };
+  const isInvited = useWatch({ control: form.control, name: 'isInvited' });
+
+  return { form, isInvited, save, isBusy, error };
 }

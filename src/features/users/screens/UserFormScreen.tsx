@@ -9,7 +9,12 @@ import {
 import { limits } from '@/services/api/generated/limits';
 import type { User } from '@/services/api/types';
 import { useClaims } from '@/services/workspace/hooks';
-import { Button, InlineMessage, PasswordField } from '@/shared/components';
+import {
+  Button,
+  InlineMessage,
+  PasswordField,
+  SwitchField,
+} from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { AccountActions } from '../components/AccountActions';
@@ -20,7 +25,7 @@ import { useNewUserForm } from '../hooks/useNewUserForm';
 
 function NewUserForm() {
   const { t } = useTranslation();
-  const { form, save, isBusy, error } = useNewUserForm();
+  const { form, isInvited, save, isBusy, error } = useNewUserForm();
   return (
     <StackScreen
       title={t('users.form.createTitle')}
@@ -33,15 +38,25 @@ function NewUserForm() {
       <FormProvider {...form}>
         <UserFields />
       </FormProvider>
-      <PasswordField
+      <SwitchField
         control={form.control}
-        name="password"
-        label={t('users.password.label')}
-        hint={t('users.password.issueHint', { min: limits.minPasswordLength })}
-        autoComplete="off"
-        enterKeyHint="done"
-        onSubmitEditing={() => save()}
+        name="isInvited"
+        label={t('users.invitation.invite')}
+        hint={t('users.invitation.inviteHint')}
       />
+      {!isInvited && (
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('users.password.label')}
+          hint={t('users.password.issueHint', {
+            min: limits.minPasswordLength,
+          })}
+          autoComplete="off"
+          enterKeyHint="done"
+          onSubmitEditing={() => save()}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -33,6 +33,9 @@ const UserRow = memo(function UserRowContent({ user }: { user: User }) {
           <Pill label={t(`common.roles.${user.role}`)} tone="primary" />
           {department && <Pill label={department.name} />}
           {!user.active && <Pill label={t('users.disabled')} tone="danger" />}
+          {user.active && !user.hasPassword && (
+            <Pill label={t('users.invitation.pending')} tone="warning" />
+          )}
           <QueuedPill recordId={user.id} />
         </PillRow>
       </ListRow>

@@ -1,19 +1,19 @@
-import { type InferType, object, string } from 'yup';
+import { boolean, type InferType, object, string } from 'yup';
 
 import { i18n } from '@/i18n';
 import { limits } from '@/services/api/generated/limits';
 import type { Role, User } from '@/services/api/types';
-import { requiredChoice, requiredEmail, requiredText } from '@/shared/utils';
+import {
+  requiredChoice,
+  requiredEmail,
+  requiredPassword,
+  requiredText,
+} from '@/shared/utils';
 
-// Not trimmed: spaces are part of a password.
-const newPassword = string()
-  .defined()
-  .min(limits.minPasswordLength, ({ min }) =>
-    i18n.t('common.validation.tooShort', { min }),
-  )
-  .max(limits.maxPasswordLength, ({ max }) =>
-    i18n.t('common.validation.tooLong', { max }),
-  );
+const newPassword = requiredPassword(
+  limits.minPasswordLength,
+  limits.maxPasswordLength,
+);
 
 export const userSchema = object({
   fullName: requiredText(limits.maxNameLength),
@@ -22,7 +22,12 @@ export const userSchema = object({
   departmentId: string().defined(),
 });
 
-export const newUserSchema = userSchema.shape({ password: newPassword });
+export const newUserSchema = userSchema.shape({
+  isInvited: boolean().defined(),
+  password: string()
+    .defined()
+    .when('isInvited', { is: false, then: () => newPassword }),
+});
 
 export const setPasswordSchema = object({ password: newPassword });
 

@@ -6,6 +6,15 @@ export function updateUserRequest(id: string, body: Schemas['UserUpdate']) {
   return createWriteRequest('patch', '/users/{id}', { path: { id }, body });
 }
 
+export async function resendInvitation(
+  api: ApiClient,
+  id: string,
+): Promise<void> {
+  await readData(
+    api.POST('/users/{id}/invitation', { params: { path: { id } } }),
+  );
+}
+
 // The calls below carry a password, which the outbox must never store.
 
 export function createUser(
