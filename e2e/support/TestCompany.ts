@@ -54,7 +54,7 @@ export class TestCompany {
 
   async addUser(
     role: Role,
-    fields: Partial<Schemas['UserCreate']> = {},
+    fields: Partial<Schemas['UserCreate'] & Credentials> = {},
   ): Promise<TestUser> {
     const body = {
       role,

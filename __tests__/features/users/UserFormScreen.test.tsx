@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBuilding, buildJob, buildUser } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
@@ -54,6 +54,28 @@ it('creates a technician with the password as typed', async () => {
     departmentId: null,
     password: PASSWORD,
   });
+});
+
+it('sends no password with an invitation', async () => {
+  const { api } = await fillNewUserForm('short');
+  fireEvent.press(screen.getByRole('switch', { name: 'Send an invitation' }));
+
+  const body = await captureRequestBody(api, 'POST /users', 'Save');
+
+  expect(body.password).toBeNull();
+});
+
+it('sends an invitation again', async () => {
+  const invitedUser = buildUser({ hasPassword: false });
+  const { api } = await openUsers({ users: [invitedUser] });
+  api.setHandler(`POST /users/${invitedUser.id}/invitation`, () => ({
+    ok: true,
+  }));
+  fireEvent.press(await screen.findByText('Invited'));
+
+  await pressButton(/Send the invitation again/);
+
+  expect(await screen.findByText('Invitation on its way')).toBeOnTheScreen();
 });
 
 it('refuses a short password', async () => {
