@@ -71,6 +71,7 @@ class FieldErrorCode(StrEnum):
     ARCHIVED = auto()
     NOT_ASSIGNABLE = auto()
     BEFORE_START = auto()
+    TOO_MANY_DAYS = auto()
     IN_PAST = auto()
     HOLIDAY_OVERLAP = auto()
     SHIFT_OVERLAP = auto()

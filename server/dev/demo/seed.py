@@ -11,6 +11,7 @@ from dev.demo.companies import create_workspace
 from dev.demo.history import seed_history
 from dev.demo.jobs import seed_jobs
 from dev.demo.notices import mark_old_notices_read
+from dev.demo.schedule import seed_schedule
 from dev.demo.templates import seed_templates
 from dev.demo.users import seed_users
 from plantroom.companies.models import Company
@@ -29,6 +30,7 @@ _STEPS = [
     seed_history,
     seed_book_entries,
     seed_jobs,
+    seed_schedule,
     archive_buildings,
     mark_old_notices_read,
 ]

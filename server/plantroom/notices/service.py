@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col, not_, select, update
@@ -26,7 +27,7 @@ def add_notices(
     actor: Actor,
     recipient_ids: Iterable[UUID | None],
     ref_id: UUID,
-    **details: object,
+    **details: Any,
 ) -> None:
     """Notify each recipient, except `actor`. `details` are further columns of `Notice`."""
     session.add_all(

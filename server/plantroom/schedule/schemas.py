@@ -99,7 +99,7 @@ class ScheduleRequestCreate(RequestModel):
             raise create_field_error(FieldErrorCode.BEFORE_START, "to must not precede from")
         if day_count > max_day_count:
             raise create_field_error(
-                FieldErrorCode.TOO_LONG, f"from..to has {day_count} days, over {max_day_count}"
+                FieldErrorCode.TOO_MANY_DAYS, f"from..to has {day_count} days, over {max_day_count}"
             )
         return to_date
 

@@ -43,8 +43,8 @@ def test_request_may_overlap_the_holiday_of_a_colleague(admin, technician, colle
     ("kind", "last_day", "expected_code"),
     [
         ("holiday", "2097-06-30", "before_start"),
-        ("holiday", "2098-07-02", "too_long"),
-        ("shift", "2097-08-01", "too_long"),
+        ("holiday", "2098-07-02", "too_many_days"),
+        ("shift", "2097-08-01", "too_many_days"),
     ],
 )
 def test_invalid_date_range_is_refused(technician, kind, last_day, expected_code):
