@@ -8,7 +8,11 @@ import type { JobFieldProps } from '../utils/jobForm';
 
 export function AssigneeField({ control }: JobFieldProps) {
   const { t } = useTranslation();
-  const options = useAssigneeOptions(useWatch({ control, name: 'assigneeId' }));
+  const [assigneeId, agreedTime] = useWatch({
+    control,
+    name: ['assigneeId', 'agreedTime'],
+  });
+  const options = useAssigneeOptions(assigneeId, agreedTime);
   return (
     <SelectField
       control={control}

@@ -13,7 +13,7 @@ export function AssigneeSheet({ assignment }: { assignment: JobAssignment }) {
       isOpen={assignment.job !== null}
       onClose={assignment.closeSheet}
       title={t('jobs.fields.assignee')}
-      options={useAssigneeOptions(assigneeId)}
+      options={useAssigneeOptions(assigneeId, assignment.job?.agreedTime)}
       selectedValues={assigneeId ? [assigneeId] : []}
       emptyMessage={t('jobs.form.noAssignees')}
       onSelect={assignment.assignJob}

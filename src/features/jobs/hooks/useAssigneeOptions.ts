@@ -1,17 +1,32 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAvailability } from '@/features/schedule';
 import { useCollection } from '@/services/workspace/hooks';
 import type { SelectOption } from '@/shared/components';
-import { joinDetails } from '@/shared/utils';
+import { joinDetails, parseDate } from '@/shared/utils';
 
-/** Active staff, technicians first. The current assignee stays listed when disabled. */
+import { countJobsByAssignee } from '../utils/workload';
+import { useVisibleJobs } from './useVisibleJobs';
+
+/**
+ * Active staff, technicians first, with their availability at `agreedTime`. The
+ * current assignee stays listed when disabled.
+ */
 export function useAssigneeOptions(
   currentAssigneeId: string | null | undefined,
+  agreedTime: string | null | undefined,
 ): SelectOption[] {
   const { t } = useTranslation();
   const users = useCollection('users');
   const departments = useCollection('departments');
+  const jobs = useVisibleJobs();
+  const availability = useAvailability(agreedTime);
+  const jobCounts = useMemo(
+    () =>
+      agreedTime ? countJobsByAssignee(jobs, parseDate(agreedTime)) : null,
+    [jobs, agreedTime],
+  );
   return useMemo(
     () =>
       [...users.values()]
@@ -35,7 +50,15 @@ export function useAssigneeOptions(
             !user.active && t('jobs.detail.inactiveAssignee'),
           ),
           hasAvatar: true,
+          pills: [
+            availability.get(user.id),
+            jobCounts && {
+              label: t('jobs.form.jobsThatDay', {
+                count: jobCounts.get(user.id) ?? 0,
+              }),
+            },
+          ].filter(pill => pill !== undefined && pill !== null),
         })),
-    [users, departments, currentAssigneeId, t],
+    [users, departments, currentAssigneeId, availability, jobCounts, t],
   );
 }

@@ -65,8 +65,8 @@ function JobForm({ job, buildingId }: JobFormProps) {
           label: t(`jobs.types.${value}`),
         }))}
       />
-      <AssigneeField control={control} />
       <TimingFields control={control} />
+      <AssigneeField control={control} />
       <TemplateField control={control} />
       <TextField
         control={control}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompany } from '@/services/workspace/hooks';
 import { useFormat } from '@/shared/hooks';
 import { parseDate } from '@/shared/utils';
+import type { Tone } from '@/theme';
 
 import { toLocalTime } from '../utils/localTime';
 import { formatHours } from '../utils/scheduleFormat';
@@ -11,8 +12,8 @@ import { findHoliday, findShiftAt } from '../utils/userSchedule';
 import { useCachedSchedules } from './useSchedules';
 
 export interface Availability {
-  status: 'onShift' | 'onHoliday';
   label: string;
+  tone: Tone;
 }
 
 /** Returns the users who are on shift or on holiday at `instant`, by ID. */
@@ -34,12 +35,12 @@ export function useAvailability(
       const shift = findShiftAt(schedule, time);
       if (findHoliday(schedule, date, date)) {
         availability.set(userId, {
-          status: 'onHoliday',
+          tone: 'warning',
           label: t('schedule.availability.onHoliday'),
         });
       } else if (shift) {
         availability.set(userId, {
-          status: 'onShift',
+          tone: 'success',
           label: t('schedule.availability.onShift', {
             hours: formatHours(format, shift),
           }),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { filterBySearch } from '@/shared/utils/search';
-import { useTheme } from '@/theme';
+import { type Tone, useTheme } from '@/theme';
 
 import { SearchField } from '../form/SearchField';
 import {
@@ -15,6 +15,8 @@ import {
   type IconName,
   ListRow,
   NoResultsState,
+  Pill,
+  PillRow,
   Text,
 } from '../ui';
 import { SheetFrame } from './SheetFrame';
@@ -28,6 +30,7 @@ export interface SelectOption {
   icon?: IconName;
   /** Shows the label's initials. */
   hasAvatar?: boolean;
+  pills?: { label: string; tone?: Tone }[];
 }
 
 interface SelectSheetProps {
@@ -107,7 +110,15 @@ function OptionList({
                 }
                 hasChevron={false}
                 onPress={() => onSelect(item.value)}
-              />
+              >
+                {item.pills?.length ? (
+                  <PillRow>
+                    {item.pills.map(pill => (
+                      <Pill key={pill.label} {...pill} />
+                    ))}
+                  </PillRow>
+                ) : null}
+              </ListRow>
             );
           }}
         />
