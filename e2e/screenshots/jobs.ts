@@ -81,7 +81,9 @@ test('Jobs, My Jobs and Job Detail', async ({ company, openApp, capture }) => {
   await technicianPage.getByText('Heating unit inspection').click();
   await capture('job-detail');
   await technicianPage.getByRole('button', { name: 'Start visit' }).click();
-  await expect(technicianPage.getByRole('progressbar')).toBeVisible();
+  await expect(
+    technicianPage.getByRole('progressbar', { name: 'Checklist' }),
+  ).toBeVisible();
   await technicianPage.getByRole('button', { name: 'Back' }).click();
   await expect(
     technicianPage.getByRole('button', { name: 'Continue visit' }),

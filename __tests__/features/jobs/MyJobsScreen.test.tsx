@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   building,
@@ -50,4 +50,23 @@ it('searches without regard to accents', async () => {
 
   expect(await screen.findByText('Põhja pump')).toBeOnTheScreen();
   expect(screen.queryByText('Read the meters')).toBeNull();
+});
+
+it('keeps a started visit reachable after its job is reassigned', async () => {
+  const job = buildTodayJob();
+  const { api, device } = await renderJobs(technician, [job]);
+  await pressButton(new RegExp(job.title));
+  await pressButton('Start visit');
+  await screen.findByRole('heading', { name: 'Checklist' });
+  await pressButton('Back');
+
+  api.records.jobs = [];
+  await act(async () => device.connectivity.setConnected(false));
+  await act(async () => device.connectivity.setConnected(true));
+  await screen.findByText(/no longer assigned to you/);
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: new RegExp(job.title) }),
+  ).toHaveTextContent(/In progress/);
 });
