@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm.attributes import flag_modified
 from sqlmodel import col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -35,6 +36,9 @@ async def replace_equipment(
         elif unit := unlisted_units.pop(item.id, None):
             unit.sqlmodel_update(values)
             is_changed = is_changed or session.is_modified(unit)
+            # Rows are updated in one batch only when they set the same columns.
+            for name in values:
+                flag_modified(unit, name)
         else:
             raise ApiError(
                 ErrorCode.NOT_FOUND,

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
@@ -9,7 +9,7 @@ from plantroom.buildings.equipment import replace_equipment
 from plantroom.buildings.models import Building, BuildingLink, LinkKind
 from plantroom.buildings.schemas import BuildingCreate, BuildingUpdate
 from plantroom.buildings.visibility import select_visible_buildings
-from plantroom.core.models import mark_changed
+from plantroom.core.models import CURRENT_REVISION
 from plantroom.core.records import apply_changes, get_record, require_version
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.jobs.models import Job
@@ -110,10 +110,11 @@ async def update_building(
     changes = body.get_changes(exclude=_CHILD_FIELDS)
     if "name" in apply_changes(building, changes, children_changed=children_changed):
         # A job in rework carries the building's name in its rejected visit.
-        for job in await session.exec(
-            select(Job).where(Job.building_id == building.id, Job.status == JobStatus.IN_PROGRESS)
-        ):
-            mark_changed(job)
+        await session.exec(
+            update(Job)
+            .where(col(Job.building_id) == building.id, col(Job.status) == JobStatus.IN_PROGRESS)
+            .values(revision=CURRENT_REVISION)
+        )
     return building
 
 

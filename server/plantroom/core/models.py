@@ -17,7 +17,7 @@ SQLModel.metadata.naming_convention = {
 
 # Set by `lock_company`. Without that lock the cast fails, so no change can bypass sync.
 REVISION_SETTING = "plantroom.revision"
-_CURRENT_REVISION = cast(func.current_setting(REVISION_SETTING), BigInteger)
+CURRENT_REVISION = cast(func.current_setting(REVISION_SETTING), BigInteger)
 
 
 class TenantModel(SQLModel):
@@ -37,7 +37,7 @@ class Synced(SQLModel):
         default=None,
         nullable=False,
         sa_type=BigInteger,
-        sa_column_kwargs={"default": _CURRENT_REVISION, "onupdate": _CURRENT_REVISION},
+        sa_column_kwargs={"default": CURRENT_REVISION, "onupdate": CURRENT_REVISION},
     )
 
 
@@ -49,7 +49,7 @@ class Versioned(SQLModel):
 
 def mark_changed(record: Synced) -> None:
     """Send `record` in the next sync although only its child rows changed."""
-    set_attribute(record, "revision", _CURRENT_REVISION)
+    set_attribute(record, "revision", CURRENT_REVISION)
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Any:
