@@ -1,0 +1,3 @@
+from tests.access.matrix import EVERYONE, Entry
+
+ENTRIES = [Entry("GET /sync", EVERYONE)]
