@@ -32,6 +32,7 @@ const TAB_ICONS: Record<TabName, { focused: IconName; unfocused: IconName }> = {
     focused: 'calendar-month',
     unfocused: 'calendar-month-outline',
   },
+  QuotesTab: { focused: 'file-document', unfocused: 'file-document-outline' },
   NoticesTab: { focused: 'bell', unfocused: 'bell-outline' },
   MoreTab: { focused: 'dots-horizontal', unfocused: 'dots-horizontal' },
 };

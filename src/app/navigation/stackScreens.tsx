@@ -8,11 +8,16 @@ import {
   BuildingsScreen,
   MyTableScreen,
 } from '@/features/buildings';
+import {
+  ClientRequestFormScreen,
+  ClientRequestsScreen,
+} from '@/features/clientRequests';
 import { CompanySettingsScreen } from '@/features/company';
 import { DepartmentsScreen } from '@/features/departments';
-import { JobDetailScreen, JobFormScreen, JobListScreen } from '@/features/jobs';
+import { JobFormScreen, JobListScreen } from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
+import { QuoteFormScreen } from '@/features/quotes';
 import {
   ScheduleRequestFormScreen,
   ScheduleRequestScreen,
@@ -36,6 +41,7 @@ import {
 import type { RootStackParamList } from '@/shared/navigation/routes';
 
 import { HomeTabs } from './HomeTabs';
+import { JobDetailRoute } from './JobDetailRoute';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -57,7 +63,13 @@ export const signedInScreens = (
     <Stack.Screen name="Notices" component={NoticesScreen} />
     <Stack.Screen name="Uploads" component={UploadsScreen} />
     <Stack.Screen name="JobList" component={JobListScreen} />
-    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen name="JobDetail" component={JobDetailRoute} />
+    <Stack.Screen name="QuoteForm" component={QuoteFormScreen} />
+    <Stack.Screen name="ClientRequests" component={ClientRequestsScreen} />
+    <Stack.Screen
+      name="ClientRequestForm"
+      component={ClientRequestFormScreen}
+    />
     <Stack.Screen name="JobForm" component={JobFormScreen} />
     <Stack.Screen name="Buildings" component={BuildingsScreen} />
     <Stack.Screen name="MyTable" component={MyTableScreen} />

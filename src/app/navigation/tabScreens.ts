@@ -5,6 +5,7 @@ import { BuildingsScreen, MyTableScreen } from '@/features/buildings';
 import { JobsScreen, MyJobsScreen } from '@/features/jobs';
 import { MenuScreen } from '@/features/more';
 import { NoticesScreen } from '@/features/notices';
+import { QuotesScreen, useWaitingQuoteCount } from '@/features/quotes';
 import { ScheduleScreen, usePendingRequestCount } from '@/features/schedule';
 import { type TabName, useUnreadNoticeCount } from '@/features/workspace';
 
@@ -16,6 +17,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   BuildingsTab: BuildingsScreen,
   MyTableTab: MyTableScreen,
   ScheduleTab: ScheduleScreen,
+  QuotesTab: QuotesScreen,
   MoreTab: MenuScreen,
 };
 
@@ -24,5 +26,6 @@ export function useTabBadgeCounts(): Partial<Record<TabName, number>> {
     ApprovalsTab: useUndecidedActCount(),
     ScheduleTab: usePendingRequestCount(),
     NoticesTab: useUnreadNoticeCount(),
+    QuotesTab: useWaitingQuoteCount(),
   };
 }

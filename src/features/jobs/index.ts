@@ -7,3 +7,10 @@ export { JobListScreen } from './screens/JobListScreen';
 export { JobsScreen } from './screens/JobsScreen';
 export { MyJobsScreen } from './screens/MyJobsScreen';
 export { isJobOpen } from './utils/jobState';
+export { getRequestStage, type RequestStage } from './utils/requestStage';
+export {
+  calculateSeasonDeadline,
+  getZonedDate,
+  type Season,
+  SEASONS,
+} from './utils/seasons';

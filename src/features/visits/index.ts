@@ -10,4 +10,5 @@ export { ChecklistScreen } from './screens/ChecklistScreen';
 export { SignatureScreen } from './screens/SignatureScreen';
 export { VisitAttachmentsScreen } from './screens/VisitAttachmentsScreen';
 export { buildChecklist } from './utils/checklist';
+export { createPhotos } from './utils/draftChanges';
 export type { JobVisit } from './utils/jobVisits';

@@ -7,10 +7,15 @@ export { QueuedPill } from './components/QueuedPill';
 export { StackScreen } from './components/StackScreen';
 export { TabScreen } from './components/TabScreen';
 export { ACT_STATUS_TONES } from './constants/actStatuses';
-export { QUANTITY_RULES, READING_RULES } from './constants/decimalRules';
+export {
+  AMOUNT_RULES,
+  QUANTITY_RULES,
+  READING_RULES,
+} from './constants/decimalRules';
 export { MANAGER_ROLES, type TabName, TABS_BY_ROLE } from './constants/roles';
 export { useDeleteRecord } from './hooks/useDeleteRecord';
 export { useEditableRecord } from './hooks/useEditableRecord';
+export { useIsClient } from './hooks/useIsClient';
 export { useIsManager } from './hooks/useIsManager';
 export { type RecordEdit, useRecordForm } from './hooks/useRecordForm';
 export { useRequest } from './hooks/useRequest';

@@ -8,6 +8,7 @@ export type TabParamList = {
   MyTableTab: undefined;
   ApprovalsTab: undefined;
   ScheduleTab: undefined;
+  QuotesTab: undefined;
   NoticesTab: undefined;
   MoreTab: undefined;
 };
@@ -43,6 +44,10 @@ export type RootStackParamList = {
     | { buildingId: string };
   JobDetail: { jobId: string };
   JobForm: { jobId?: string; buildingId?: string } | undefined;
+
+  QuoteForm: { jobId: string; quoteId?: string };
+  ClientRequests: undefined;
+  ClientRequestForm: { buildingId?: string } | undefined;
 
   Checklist: {
     visitId: string;

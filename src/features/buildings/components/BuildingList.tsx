@@ -57,13 +57,15 @@ interface BuildingListProps {
   search: BuildingSearch;
   /** Appears when there is no building to search. */
   empty: ReactElement;
+  header?: ReactElement | null;
 }
 
-export function BuildingList({ search, empty }: BuildingListProps) {
+export function BuildingList({ search, empty, header }: BuildingListProps) {
   const openJobCounts = useOpenJobCounts();
   return (
     <CachedList
       data={search.matches}
+      header={header}
       extraData={openJobCounts}
       keyExtractor={building => building.id}
       renderItem={({ item }) => (

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportProblemButton } from '@/features/clientRequests';
 import {
   MissingRecordScreen,
   StackScreen,
+  useIsClient,
   useIsManager,
 } from '@/features/workspace';
 import type { Building } from '@/services/api/types';
@@ -27,6 +29,7 @@ function BuildingDetail({ building }: { building: Building }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useIsManager();
+  const canReport = useIsClient() && !building.archived;
   const infoSheet = useDisclosure();
   const { toggleArchived, isBusy, error } = useArchiveToggle(building);
   const [tabName, setTabName] = useState<keyof typeof TABS>('equipment');
@@ -68,7 +71,11 @@ function BuildingDetail({ building }: { building: Building }) {
       }}
       isScrollable={false}
       error={error}
-      footer={isManager && managerActions}
+      footer={
+        isManager
+          ? managerActions
+          : canReport && <ReportProblemButton {...params} />
+      }
     >
       <Tab
         building={building}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen, useIsManager } from '@/features/workspace';
+import { RequestsShortcut } from '@/features/clientRequests';
+import { TabScreen, useIsClient, useIsManager } from '@/features/workspace';
 import { EmptyState, SearchField } from '@/shared/components';
 
 import { BuildingList } from '../components/BuildingList';
@@ -9,6 +10,7 @@ import { useMyBuildings } from '../hooks/useBuildingList';
 export function MyTableScreen() {
   const { t } = useTranslation();
   const isManager = useIsManager();
+  const isClient = useIsClient();
   const search = useMyBuildings();
   return (
     <TabScreen
@@ -26,6 +28,7 @@ export function MyTableScreen() {
     >
       <BuildingList
         search={search}
+        header={isClient && search.totalCount > 0 ? <RequestsShortcut /> : null}
         empty={
           <EmptyState
             icon="office-building-outline"

@@ -13,6 +13,7 @@ import { isJobUnassigned } from '../utils/jobState';
 import { AssignButton, AssigneeName } from './JobCardAssignee';
 import { JobPillRow } from './JobPillRow';
 import { JobTimeColumn } from './JobTimeColumn';
+import { SeparateDeadline } from './SeparateDeadline';
 
 interface JobCardProps {
   job: Job;
@@ -58,6 +59,7 @@ export const JobCard = memo(function JobCardContent({
               {joinDetails(building.name, building.address)}
             </Text>
           )}
+          <SeparateDeadline job={job} />
           {!isAssignable && (
             <View style={[footerStyle, tw`mt-2`]}>
               {hasAssignee && <AssigneeName userId={job.assigneeId} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type JobVisit, VisitStatePill } from '@/features/visits';
-import { QueuedPill } from '@/features/workspace';
+import { QueuedPill, useIsClient } from '@/features/workspace';
 import type { Job } from '@/services/api/types';
 import { Pill, PillRow } from '@/shared/components';
 import type { Tone } from '@/theme';
@@ -9,6 +9,7 @@ import type { Tone } from '@/theme';
 import { useToday } from '../hooks/useToday';
 import { getOverdueDayCount } from '../utils/jobState';
 import { getDisplayedStatus, isVisitClosed } from '../utils/myJobs';
+import { getRequestStage } from '../utils/requestStage';
 
 const STATUS_TONES: Record<Job['status'], Tone> = {
   draft: 'neutral',
@@ -30,6 +31,7 @@ interface JobPillRowProps {
 export function JobPillRow({ job, visit }: JobPillRowProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const isClientRequest = useIsClient() && job.type === 'request';
   const status = getDisplayedStatus(job, visit);
   const isClosed = isVisitClosed(visit);
   const overdueDayCount = isClosed ? 0 : getOverdueDayCount(job, today);
@@ -44,7 +46,11 @@ export function JobPillRow({ job, visit }: JobPillRowProps) {
       )}
       {status && (
         <Pill
-          label={t(`jobs.statuses.${status}`)}
+          label={
+            isClientRequest
+              ? t(`jobs.requestStages.${getRequestStage(status)}`)
+              : t(`jobs.statuses.${status}`)
+          }
           tone={STATUS_TONES[status]}
         />
       )}

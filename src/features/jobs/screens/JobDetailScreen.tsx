@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -35,9 +36,16 @@ interface JobDetailProps {
   building: Building | undefined;
   visit: JobVisit | undefined;
   isReassigned: boolean;
+  sections: ReactNode;
 }
 
-function JobDetail({ job, building, visit, isReassigned }: JobDetailProps) {
+function JobDetail({
+  job,
+  building,
+  visit,
+  isReassigned,
+  sections,
+}: JobDetailProps) {
   const { t } = useTranslation();
   const { userId } = useWorkspace();
   const { actions, assignment, onAssign, error } = useJobActions(job);
@@ -70,6 +78,7 @@ function JobDetail({ job, building, visit, isReassigned }: JobDetailProps) {
       )}
       <JobAlerts job={job} />
       <JobTimeTiles job={job} />
+      {sections}
       <JobFacts job={job} building={building} onAssign={onAssign} />
       {job.description !== '' && (
         <>
@@ -90,13 +99,21 @@ function JobDetail({ job, building, visit, isReassigned }: JobDetailProps) {
   );
 }
 
-export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
+interface JobDetailScreenProps extends ScreenProps<'JobDetail'> {
+  /** Other features' content, which follows the job's times. */
+  renderSections(job: Job): ReactNode;
+}
+
+export function JobDetailScreen({
+  route,
+  renderSections,
+}: JobDetailScreenProps) {
   const { t } = useTranslation();
   const { job, isGone, error, retry, ...detail } = useJobDetail(
     route.params.jobId,
   );
   if (job) {
-    return <JobDetail job={job} {...detail} />;
+    return <JobDetail job={job} sections={renderSections(job)} {...detail} />;
   }
   return (
     <StackScreen title={t('jobs.job')}>

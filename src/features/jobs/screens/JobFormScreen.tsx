@@ -8,6 +8,7 @@ import {
 import type { Job } from '@/services/api/types';
 import {
   Button,
+  InlineMessage,
   PickerField,
   RecordGoneState,
   TextField,
@@ -65,7 +66,11 @@ function JobForm({ job, buildingId }: JobFormProps) {
           label: t(`jobs.types.${value}`),
         }))}
       />
-      <TimingFields control={control} />
+      {job?.status === 'quoted' ? (
+        <InlineMessage tone="info" message={t('jobs.form.quotePending')} />
+      ) : (
+        <TimingFields control={control} />
+      )}
       <AssigneeField control={control} />
       <TemplateField control={control} />
       <TextField

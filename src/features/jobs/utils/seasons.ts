@@ -16,12 +16,23 @@ const LAST_MONTHS: Record<Season, number> = {
 
 // @date-fns/tz needs FormatJS polyfills on Hermes, and these Intl options do not.
 function getDatePart(
-  part: 'year' | 'month',
+  part: 'year' | 'month' | 'day',
   date: Date,
   timeZone: string | undefined,
 ): number {
   const options = { [part]: 'numeric', timeZone };
   return Number(new Intl.DateTimeFormat('en-US', options).format(date));
+}
+
+/** Returns the calendar day of `date` in `timeZone`, as a date-only string. */
+export function getZonedDate(date: Date, timeZone: string | undefined): string {
+  return toDateString(
+    new Date(
+      getDatePart('year', date, timeZone),
+      getDatePart('month', date, timeZone) - 1,
+      getDatePart('day', date, timeZone),
+    ),
+  );
 }
 
 /** Returns the season's next last day in `timeZone`, which may be today. */

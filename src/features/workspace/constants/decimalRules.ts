@@ -12,3 +12,9 @@ export const QUANTITY_RULES: DecimalRules = {
   maxFractionDigits: limits.maxQuantityDecimalPlaces,
   allowZero: false,
 };
+
+export const AMOUNT_RULES: DecimalRules = {
+  maxIntegerDigits: limits.maxIntegerDigits,
+  maxFractionDigits: limits.maxAmountDecimalPlaces,
+  allowZero: false,
+};

@@ -21,7 +21,7 @@ export const TABS_BY_ROLE: Record<Role, TabName[]> = {
   ],
   manager: MANAGER_TABS,
   admin: MANAGER_TABS,
-  propertyManager: ['MyTableTab', 'MoreTab'],
+  propertyManager: ['QuotesTab', 'MyTableTab', 'MoreTab'],
 };
 
 export const MANAGER_ROLES: Role[] = ['manager', 'admin'];

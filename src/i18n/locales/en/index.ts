@@ -1,6 +1,7 @@
 import acts from './acts.json';
 import auth from './auth.json';
 import buildings from './buildings.json';
+import clientRequests from './clientRequests.json';
 import common from './common.json';
 import company from './company.json';
 import departments from './departments.json';
@@ -10,6 +11,7 @@ import jobs from './jobs.json';
 import media from './media.json';
 import more from './more.json';
 import notices from './notices.json';
+import quotes from './quotes.json';
 import reminders from './reminders.json';
 import schedule from './schedule.json';
 import templates from './templates.json';
@@ -23,6 +25,7 @@ export const en = {
   acts,
   auth,
   buildings,
+  clientRequests,
   common,
   company,
   departments,
@@ -32,6 +35,7 @@ export const en = {
   media,
   more,
   notices,
+  quotes,
   reminders,
   schedule,
   templates,

@@ -1,0 +1,53 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { array, object, string } from 'yup';
+
+import { createPhotos } from '@/features/visits';
+import { useRecordForm, useSortedRecords } from '@/features/workspace';
+import { buildReportProblemRequest } from '@/services/api/endpoints/clientRequests.api';
+import { limits } from '@/services/api/generated/limits';
+import { optionalText, requiredChoice, requiredText } from '@/shared/utils';
+
+const schema = object({
+  buildingId: requiredChoice(),
+  title: requiredText(limits.maxTitleLength),
+  description: optionalText(limits.maxLongTextLength),
+  photoKeys: array(string().required()).required(),
+});
+
+export function useClientRequestForm(buildingId: string | undefined) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buildings = useSortedRecords('buildings').filter(
+    building => !building.archived,
+  );
+  const onlyBuildingId = buildings.length === 1 ? buildings[0]?.id : undefined;
+
+  const recordForm = useRecordForm({
+    resolver: yupResolver(schema),
+    values: {
+      buildingId: buildingId ?? onlyBuildingId ?? '',
+      title: '',
+      description: '',
+      photoKeys: [],
+    },
+    version: undefined,
+    buildWrite: ({ values: { photoKeys, ...fields } }) => ({
+      request: buildReportProblemRequest({
+        ...fields,
+        photos: createPhotos(photoKeys),
+      }),
+      label: { action: 'reportProblem', subject: fields.title },
+      mediaKeys: photoKeys,
+    }),
+    successMessage: t('clientRequests.form.sent'),
+    onSaved: result =>
+      navigation.dispatch(
+        result?.status === 'sent'
+          ? StackActions.replace('JobDetail', { jobId: result.data.id })
+          : StackActions.popTo('ClientRequests'),
+      ),
+  });
+  return { ...recordForm, buildings };
+}

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+
+import { useVisibleJobs } from '@/features/jobs';
+import { useOutboxItems } from '@/services/workspace/hooks';
+
+import { selectRequests } from '../utils/requests';
+
+/** The requests about the client's buildings, and those still in the outbox. */
+export function useClientRequests() {
+  const jobs = useVisibleJobs();
+  const requests = useMemo(() => selectRequests(jobs), [jobs]);
+  const unsentItems = useOutboxItems().filter(
+    item => item.label.action === 'reportProblem',
+  );
+  return { requests, unsentItems };
+}

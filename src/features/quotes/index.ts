@@ -1,0 +1,4 @@
+export { JobQuotes } from './components/JobQuotes';
+export { useWaitingQuoteCount } from './hooks/useQuoteLists';
+export { QuoteFormScreen } from './screens/QuoteFormScreen';
+export { QuotesScreen } from './screens/QuotesScreen';

@@ -1,0 +1,5 @@
+import { useClaims } from '@/services/workspace/hooks';
+
+export function useIsClient(): boolean {
+  return useClaims().role === 'propertyManager';
+}
