@@ -17,4 +17,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-globalThis.WebSocket = require('./FakeWebSocket').FakeWebSocket;
+global.WebSocket = require('./FakeWebSocket').FakeWebSocket;

@@ -10,6 +10,7 @@ from dev.demo.buildings import archive_buildings, seed_buildings
 from dev.demo.companies import create_workspace
 from dev.demo.history import seed_history
 from dev.demo.jobs import seed_jobs
+from dev.demo.mail import discard_queued_mail
 from dev.demo.notices import mark_old_notices_read
 from dev.demo.schedule import seed_schedule
 from dev.demo.templates import seed_templates
@@ -33,6 +34,7 @@ _STEPS = [
     seed_schedule,
     archive_buildings,
     mark_old_notices_read,
+    discard_queued_mail,
 ]
 
 

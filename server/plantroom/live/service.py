@@ -79,29 +79,28 @@ async def _send_signals(
         return status.WS_1013_TRY_AGAIN_LATER
 
 
+async def _wait_for_close_code(socket: WebSocket, signals: asyncio.Task[int]) -> int:
+    """Run `signals` until it ends, or the client disconnects or sends a second message."""
+    # Only a pending receive notices that the client has gone.
+    next_message = asyncio.create_task(socket.receive())
+    try:
+        await asyncio.wait([signals, next_message], return_when=asyncio.FIRST_COMPLETED)
+        return signals.result() if signals.done() else status.WS_1008_POLICY_VIOLATION
+    finally:
+        signals.cancel()
+        next_message.cancel()
+
+
 async def serve_socket(
     socket: WebSocket, *, listener: RevisionListener, engine: AsyncEngine, secret_key: SecretStr
 ) -> None:
     await socket.accept()
-    token = await _receive_token(socket)
-    if socket.client_state == WebSocketState.DISCONNECTED:
-        return
     with suppress(WebSocketDisconnect):
-        if token is None:
-            await socket.close(status.WS_1008_POLICY_VIOLATION)
-            return
-        signals = asyncio.create_task(
-            _send_signals(
+        close_code = status.WS_1008_POLICY_VIOLATION
+        if token := await _receive_token(socket):
+            signals = _send_signals(
                 socket, token=token, listener=listener, engine=engine, secret_key=secret_key
             )
-        )
-        # Only a pending receive notices that the client has gone.
-        next_message = asyncio.create_task(socket.receive())
-        try:
-            await asyncio.wait([signals, next_message], return_when=asyncio.FIRST_COMPLETED)
-        finally:
-            signals.cancel()
-            next_message.cancel()
-        close_code = signals.result() if signals.done() else status.WS_1008_POLICY_VIOLATION
+            close_code = await _wait_for_close_code(socket, asyncio.create_task(signals))
         if socket.client_state != WebSocketState.DISCONNECTED:
             await socket.close(close_code)

@@ -43,16 +43,16 @@ class Mailer(Protocol):
         """Return when `mail` has been accepted, or raise."""
 
 
-def _encode_header(text: str) -> str:
+def _encode_header(name: str, text: str) -> str:
     """Encode even ASCII, so that no line break, address or encoded word in `text` is parsed."""
-    return Header(" ".join(text.split()), "utf-8").encode(linesep="")
+    return Header(" ".join(text.split()), "utf-8", header_name=name).encode(linesep="")
 
 
 def _create_message_schema(mail: RenderedMail) -> MessageSchema:
     return MessageSchema(
         recipients=[NameEmail(name=mail.recipient, email=mail.recipient)],
-        from_name=_encode_header(mail.sender_name),
-        subject=_encode_header(mail.subject),
+        from_name=_encode_header("From", mail.sender_name),
+        subject=_encode_header("Subject", mail.subject),
         subtype=MessageType.plain,
         body=mail.text,
         multipart_subtype=MultipartSubtypeEnum.alternative,

@@ -12,11 +12,13 @@ BROKER_SCHEMA = "broker"
 
 def configure_database_broker(app: Celery, database_url: str) -> None:
     url = get_driver_url(database_url)
-    app.conf.broker_url = f"sqla+{url.render_as_string(hide_password=False)}"
-    app.conf.broker_transport_options = {
-        "pool_pre_ping": True,
-        "execution_options": {"schema_translate_map": {None: BROKER_SCHEMA}},
-    }
+    app.conf.update(
+        broker_url=f"sqla+{url.render_as_string(hide_password=False)}",
+        broker_transport_options={
+            "pool_pre_ping": True,
+            "execution_options": {"schema_translate_map": {None: BROKER_SCHEMA}},
+        },
+    )
     with create_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as database:
         # Workers that start together would each create the schema, the tables and the queue.
         database.execute(select(func.pg_advisory_lock(func.hashtext("plantroom.broker"))))

@@ -2,9 +2,10 @@
 
 import asyncio
 from datetime import timedelta
+from threading import Thread
 
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Service
 
 from plantroom.core.clock import get_current_time
 from plantroom.core.database import create_database_engine
@@ -39,7 +40,7 @@ def _register_task(
         asyncio.run(run_task(task, settings=settings, mailer=mailer))
 
     app.add_periodic_task(
-        interval,
+        interval.total_seconds(),
         run_periodic_task.s(),
         name=task.__name__,
         expires=interval.total_seconds(),
@@ -57,14 +58,14 @@ def run_worker(settings: Settings, mailer: Mailer) -> None:
         worker_enable_remote_control=False,
     )
     if settings.broker_url:
-        app.conf.broker_url = settings.broker_url.get_secret_value()
+        app.conf.update(broker_url=settings.broker_url.get_secret_value())
     else:
         configure_database_broker(app, settings.database_url)
     for task, interval in INTERVAL_BY_TASK.items():
         _register_task(app, task, interval, settings=settings, mailer=mailer)
 
     # Threads, since a forked process would share the broker's open database connections.
-    EmbeddedService(app, thread=True).start()
+    Thread(target=Service(app).start, name="beat", daemon=True).start()
     app.Worker(
         pool_cls="threads",
         concurrency=len(INTERVAL_BY_TASK),
