@@ -80,7 +80,7 @@ export function HomeTabs() {
             color={focused ? 'primary' : 'muted'}
             allowFontScaling={false}
             numberOfLines={1}
-            style={tw`-mx-1 text-[11px]`}
+            style={tw`-mx-2 max-w-20 text-[11px]`}
           >
             {children}
           </Text>

@@ -6,12 +6,14 @@ import { useFormat } from '@/shared/hooks';
 import { MAX_CHROME_FONT_SCALE, useTheme } from '@/theme';
 
 import { ENTRY_APPEARANCE, getShiftAppearance } from '../utils/appearance';
-import { formatCompactTime, formatHours } from '../utils/scheduleFormat';
+import { formatCellLines, formatHours } from '../utils/scheduleFormat';
 import {
   filterShiftsByDates,
   findHoliday,
   type UserSchedule,
 } from '../utils/userSchedule';
+
+const MAX_SHORT_LINE_LENGTH = 3;
 
 interface GridCellProps {
   userName: string;
@@ -34,21 +36,13 @@ export function GridCell({
   const format = useFormat();
   const holiday = findHoliday(schedule, date, date);
   const shifts = filterShiftsByDates(schedule, date, date);
-  const startingShifts = shifts.filter(shift => shift.date === date);
-  const [firstShift] = startingShifts;
   const isEmpty = !holiday && shifts.length === 0;
-  const tone = holiday
+  const firstShift = shifts.find(shift => shift.date === date);
+  const fillTone = holiday
     ? ENTRY_APPEARANCE.holiday.tone
     : firstShift && getShiftAppearance(firstShift).tone;
-
-  const lines = firstShift
-    ? [
-        formatCompactTime(format, firstShift.startTime),
-        startingShifts.length > 1
-          ? t('schedule.shiftCount', { count: startingShifts.length })
-          : formatCompactTime(format, firstShift.endTime),
-      ]
-    : [];
+  const lines = formatCellLines(format, shifts, date);
+  const hasLongLine = lines.some(line => line.length > MAX_SHORT_LINE_LENGTH);
   const details = holiday
     ? t('schedule.kinds.holiday')
     : shifts
@@ -73,24 +67,25 @@ export function GridCell({
       <View
         style={tw.style(
           'grow items-center justify-center overflow-hidden rounded-lg',
-          tone ? `bg-${tone}Tint` : 'bg-background',
+          fillTone ? `bg-${fillTone}Tint` : 'bg-background',
         )}
       >
-        {shifts.length > startingShifts.length && (
-          <View style={tw`absolute left-0 h-4 w-[3px] rounded-r bg-review`} />
-        )}
         {holiday && (
-          <Icon name={ENTRY_APPEARANCE.holiday.icon} size={16} color={tone} />
+          <Icon
+            name={ENTRY_APPEARANCE.holiday.icon}
+            size={16}
+            color={fillTone}
+          />
         )}
         {lines.map((line, index) => (
           <Text
             key={index}
             variant="pill"
-            color={tone}
+            color={fillTone ?? ENTRY_APPEARANCE.nightShift.tone}
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={tw.style('font-bold', line.length > 2 && 'text-[10px]')}
+            style={tw.style('font-bold', hasLongLine && 'text-[10px]')}
           >
             {line}
           </Text>

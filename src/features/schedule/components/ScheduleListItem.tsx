@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SectionHeader, Text } from '@/shared/components';
+import { InlineMessage, SectionHeader, Text } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import type {
@@ -25,6 +25,27 @@ export function ScheduleListItem({ item, screen }: ScheduleListItemProps) {
   const { schedules } = screen.weekSchedules;
 
   switch (item.type) {
+    case 'emptyWeek':
+      return (
+        <View style={tw`border-x border-border bg-surface px-2.5 py-1.5`}>
+          <InlineMessage
+            tone="info"
+            message={t(
+              screen.isManager
+                ? 'schedule.emptyWeekForManager'
+                : 'schedule.emptyWeek',
+            )}
+            action={
+              screen.isManager
+                ? {
+                    label: t('schedule.copy.action'),
+                    onPress: screen.weekCopy.copyWeek,
+                  }
+                : undefined
+            }
+          />
+        </View>
+      );
     case 'department':
       return (
         <View style={tw`border-x border-border bg-surface px-3 pb-0.5 pt-2`}>

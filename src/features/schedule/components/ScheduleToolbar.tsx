@@ -17,10 +17,6 @@ export function ScheduleToolbar({ screen }: { screen: ScheduleScreenState }) {
   const navigation = useNavigation();
   const menu = useDisclosure();
   const { week, isManager, isLongGrid, pendingCount, weekCopy } = screen;
-  const copyAction = {
-    label: t('schedule.copy.action'),
-    onPress: weekCopy.copyWeek,
-  };
   const openRequests = () => navigation.navigate('ScheduleRequests');
   return (
     <>
@@ -46,15 +42,6 @@ export function ScheduleToolbar({ screen }: { screen: ScheduleScreenState }) {
           onPress={openRequests}
         />
       )}
-      {screen.isWeekEmpty && (
-        <InlineMessage
-          tone="info"
-          message={t(
-            isManager ? 'schedule.emptyWeekForManager' : 'schedule.emptyWeek',
-          )}
-          action={isManager ? copyAction : undefined}
-        />
-      )}
       <InlineMessage message={screen.requestActions.error} />
       {screen.items.length > 0 && <WeekdayHeader week={week} />}
       <ActionMenu
@@ -70,7 +57,11 @@ export function ScheduleToolbar({ screen }: { screen: ScheduleScreenState }) {
                 date: week.isCurrent ? week.today : week.start,
               }),
           },
-          { icon: 'content-copy', ...copyAction },
+          {
+            icon: 'content-copy',
+            label: t('schedule.copy.action'),
+            onPress: weekCopy.copyWeek,
+          },
           {
             icon: 'inbox-outline',
             label: t('schedule.requests.all'),

@@ -14,6 +14,8 @@ import type { UserSchedule } from '../utils/userSchedule';
 import { GridCell } from './GridCell';
 import { GridLine } from './GridLine';
 
+const MAX_INLINE_NAME_LENGTH = 12;
+
 interface UserRowProps {
   user: User;
   schedule: UserSchedule;
@@ -33,14 +35,15 @@ export const UserRow = memo(function UserRowContent({
   const { tw } = useTheme();
   const isManager = useIsManager();
   const isViewer = useWorkspace().userId === user.id;
+  const shortName = abbreviateName(user.fullName);
   const name = (
     <>
       <Text
         variant="secondaryStrong"
         color={isViewer ? 'primary' : 'foreground'}
-        numberOfLines={2}
+        style={tw`shrink`}
       >
-        {abbreviateName(user.fullName)}
+        {shortName}
       </Text>
       {isOnDuty && (
         <Text variant="caption" color="success" style={tw`text-[11px]`}>
@@ -51,7 +54,10 @@ export const UserRow = memo(function UserRowContent({
   );
   return (
     <View style={tw`border-x border-border bg-surface`}>
-      <GridLine name={name}>
+      <GridLine
+        name={name}
+        isNameLong={shortName.length > MAX_INLINE_NAME_LENGTH}
+      >
         {dates.map((date, index) => (
           <GridCell
             key={index}

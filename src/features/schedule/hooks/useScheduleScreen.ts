@@ -21,7 +21,7 @@ const MAX_SHORT_GRID_USER_COUNT = 10;
 
 export type ScheduleItem =
   | GridRow
-  | { type: 'gridEnd'; id: string }
+  | { type: 'emptyWeek' | 'gridEnd'; id: string }
   | { type: 'request'; id: string; request: ScheduleRequest };
 
 export interface CellSelection {
@@ -74,7 +74,8 @@ export function useScheduleScreen() {
       return [];
     }
     return [
-      ...buildGridRows(matches, departments, viewer),
+      ...(hasShifts ? [] : [{ type: 'emptyWeek', id: 'emptyWeek' } as const]),
+      ...buildGridRows(matches, departments, isManager ? undefined : viewer),
       { type: 'gridEnd', id: 'gridEnd' },
       ...requests
         .filter(
@@ -89,6 +90,7 @@ export function useScheduleScreen() {
     ];
   }, [
     staff,
+    hasShifts,
     query,
     departments,
     schedules,
@@ -120,7 +122,6 @@ export function useScheduleScreen() {
     query,
     setQuery,
     isLongGrid: staff.length > MAX_SHORT_GRID_USER_COUNT || query !== '',
-    isWeekEmpty: items.length > 0 && !hasShifts,
     hasRequests: requests.length > 0,
     pendingCount: requests.filter(isPending).length,
     onDuty: useOnDutyUsers(requestActions.schedules),

@@ -59,10 +59,10 @@ export function createShiftSchema(
   shiftId: string | undefined,
 ) {
   return object({
-    userId: requiredChoice(),
-    startTime: requiredChoice(),
-    endTime: requiredChoice(),
-    date: requiredChoice().test('isFree', (date, context) => {
+    userId: requiredChoice<string>(),
+    startTime: requiredChoice<string>(),
+    endTime: requiredChoice<string>(),
+    date: requiredChoice<string>().test('isFree', (date, context) => {
       const values: ShiftFormValues = context.parent;
       const collision = findCollision(
         getUserSchedule(schedules, values.userId),
@@ -105,8 +105,8 @@ export function getDateRangeError(
 export function createRequestSchema(schedule: UserSchedule, format: Formatter) {
   return object({
     kind: requiredChoice<ScheduleRequest['kind']>(),
-    from: requiredChoice(),
-    to: requiredChoice().test('isValidRange', (_, context) => {
+    from: requiredChoice<string>(),
+    to: requiredChoice<string>().test('isValidRange', (_, context) => {
       const message = getDateRangeError(context.parent, schedule, format);
       return !message || context.createError({ message });
     }),

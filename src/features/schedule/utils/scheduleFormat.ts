@@ -3,7 +3,7 @@ import { isSameMonth, isSameYear } from 'date-fns';
 import { type Formatter, parseDate } from '@/shared/utils';
 
 import { toTimeValue } from './localTime';
-import type { ShiftHours } from './userSchedule';
+import type { LocalShift, ShiftHours } from './userSchedule';
 
 /** `8–14 March` or `29 Mar – 4 Apr`. Hermes has no `formatRange`. */
 export function formatDateRange(
@@ -34,6 +34,27 @@ export function formatHours(format: Formatter, hours: ShiftHours): string {
 }
 
 /** `08`, `08:30` or `8 AM` */
-export function formatCompactTime(format: Formatter, time: string): string {
+function formatCompactTime(format: Formatter, time: string): string {
   return format.formatTime(toTimeValue(time)).replace(/[:.]00/, '');
+}
+
+/**
+ * Summarises the `shifts` that cover `date`: the hours of one, the first start
+ * and the count of several, or only the end of the previous night's.
+ */
+export function formatCellLines(
+  format: Formatter,
+  shifts: LocalShift[],
+  date: string,
+): string[] {
+  const [first, ...others] = shifts.filter(shift => shift.date === date);
+  if (!first) {
+    return shifts.map(shift => `–${formatCompactTime(format, shift.endTime)}`);
+  }
+  return [
+    formatCompactTime(format, first.startTime),
+    others.length > 0
+      ? `×${others.length + 1}`
+      : formatCompactTime(format, first.endTime),
+  ];
 }
