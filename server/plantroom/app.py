@@ -13,7 +13,6 @@ from plantroom.book.routes import router as book_router
 from plantroom.buildings.routes import router as buildings_router
 from plantroom.client_requests.routes import router as client_requests_router
 from plantroom.companies.routes import router as companies_router
-from plantroom.core.body_limit import BodyLimitMiddleware
 from plantroom.core.database import create_database_engine
 from plantroom.core.error_handlers import add_error_handlers
 from plantroom.departments.routes import router as departments_router
@@ -24,6 +23,7 @@ from plantroom.live.routes import router as live_router
 from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
 from plantroom.notices.routes import router as notices_router
+from plantroom.operations.request_log import RequestLogMiddleware
 from plantroom.quotes.routes import router as quotes_router
 from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
@@ -66,6 +66,11 @@ def _create_api() -> FastAPI:
     app = FastAPI(
         title="Plantroom",
         lifespan=_manage_resources,
+        form_limits={
+            "max_files": 1,
+            "max_fields": limits.MAX_FORM_FIELDS,
+            "max_part_size": limits.MAX_FORM_FIELD_BYTES,
+        },
         openapi_url=None,
         redirect_slashes=False,
         separate_input_output_schemas=False,
@@ -85,12 +90,12 @@ def create_app(settings: Settings) -> FastAPI:
     )
     app.state.revision_listener = RevisionListener(settings.database_url)
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         GZipMiddleware,
         compresslevel=4,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
     )
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

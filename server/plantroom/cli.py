@@ -6,19 +6,21 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from psycopg.errors import InsufficientPrivilege
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from plantroom.app import create_app, create_openapi_document
+from plantroom.app import create_openapi_document
 from plantroom.companies import service as companies
 from plantroom.companies.schemas import CompanyCreate, Language
 from plantroom.core.database import open_transaction
 from plantroom.errors import ApiError
 from plantroom.mail.mailer import SmtpMailer
 from plantroom.migrations.runner import migrate_database
+from plantroom.operations.logs import configure_logging
+from plantroom.operations.server import run_api
+from plantroom.operations.startup import check_resources
 from plantroom.settings import DatabaseSettings, Settings, SmtpSettings
 from plantroom.sync import service as sync
 from plantroom.worker.runner import run_worker
@@ -65,14 +67,21 @@ def migrate() -> None:
 @report_errors()
 def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run the API."""
-    uvicorn.run(create_app(Settings()), host=host, port=port)
+    settings = Settings()
+    check_resources(settings)
+    configure_logging()
+    run_api(settings, host=host, port=port)
 
 
 @cli.command()
 @report_errors()
 def worker() -> None:
     """Send mail and run the other periodic tasks."""
-    run_worker(Settings(), SmtpMailer(SmtpSettings()))
+    settings = Settings()
+    mailer = SmtpMailer(SmtpSettings())
+    check_resources(settings)
+    configure_logging()
+    run_worker(settings, mailer)
 
 
 @cli.command()

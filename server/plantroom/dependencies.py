@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Header, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel.ext.asyncio.session import AsyncSession
+from structlog.contextvars import bind_contextvars
 
 from plantroom.auth.actor import Actor, authenticate_actor
 from plantroom.core.idempotency import claim_idempotency_key
@@ -44,9 +45,11 @@ async def get_actor(
 ) -> Actor:
     if bearer is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "Authorization header has no bearer token")
-    return await authenticate_actor(
+    actor = await authenticate_actor(
         session, access_token=bearer.credentials, secret_key=settings.secret_key
     )
+    bind_contextvars(user_id=str(actor.id), company_id=str(actor.company_id))
+    return actor
 
 
 AnyActor = Annotated[Actor, Depends(get_actor)]

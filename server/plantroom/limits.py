@@ -45,8 +45,12 @@ MAX_SHIFT_REQUEST_DAYS = 31
 SYNC_WINDOW_DAYS = 35
 
 # Sizes
+# The largest body or WebSocket message that is read without a valid access token
+MAX_ANONYMOUS_BODY_BYTES = 16 * 1024
 MAX_JSON_BODY_BYTES = 10 * 1024 * 1024
 MAX_UPLOAD_BYTES = 50 * 1024 * 1024
+MAX_FORM_FIELDS = 16
+MAX_FORM_FIELD_BYTES = 64 * 1024
 MAX_IMAGE_PIXELS = 25_000_000
 
 # Failed sign-in attempts within one window

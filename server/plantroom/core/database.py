@@ -7,6 +7,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.settings import DatabaseSettings
 
+# With libpq's defaults, a database host that vanishes blocks its connections for up to two hours.
+CONNECTION_TIMEOUTS = {
+    "connect_timeout": 10,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 60_000,
+}
+
 
 def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
@@ -15,6 +24,7 @@ def get_driver_url(database_url: str) -> URL:
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(settings.database_url),
+        connect_args=CONNECTION_TIMEOUTS,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,

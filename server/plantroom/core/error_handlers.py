@@ -9,13 +9,16 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
+from structlog.contextvars import bind_contextvars, get_contextvars
 
 from plantroom.core.schemas import ErrorBody
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.operations.request_log import REQUEST_ID_HEADER
 
 logger = logging.getLogger(__name__)
 
 _CODE_BY_HTTP_STATUS = {
+    401: ErrorCode.UNAUTHENTICATED,
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
@@ -49,6 +52,7 @@ def _get_field_path(detail: Mapping[str, Any]) -> str:
 
 
 def _create_response(error: ApiError) -> JSONResponse:
+    bind_contextvars(error_code=error.code)
     body = ErrorBody(code=error.code, message=error.message, fields=error.fields or {})
     return JSONResponse(body.model_dump(exclude_defaults=True), status_code=error.status)
 
@@ -69,7 +73,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return _create_response(ApiError(ErrorCode.VALIDATION_FAILED, message, fields=fields))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a full temporary directory as a malformed body, which is never retried.
+        if isinstance(error.__cause__, OSError):
+            return await handle_unavailable_resource(request, error.__cause__)
         code = _CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
         return _create_response(ApiError(code, error.detail))
 
@@ -86,4 +93,7 @@ def add_error_handlers(app: FastAPI) -> None:
     # Starlette raises the exception again after this response, so the server logs it.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return _create_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled server error"))
+        response = _create_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled server error"))
+        # This handler runs outside the middleware that adds the header to other responses.
+        response.headers[REQUEST_ID_HEADER] = get_contextvars()["request_id"]
+        return response

@@ -1,9 +1,11 @@
 from collections.abc import Callable, Coroutine
 from typing import Any
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Request, Response, params
 from fastapi.routing import APIRoute
 
+from plantroom import limits
+from plantroom.core.body_limit import limit_request_body
 from plantroom.core.database import create_session
 from plantroom.core.idempotency import AlreadyProcessedError
 from plantroom.core.schemas import ErrorBody
@@ -13,11 +15,13 @@ class TransactionalRoute(APIRoute):
     """Runs a request in one transaction, and commits it before the response is sent.
 
     A GET reads from one snapshot. A write stores its response under its idempotency key in the
-    same transaction.
+    same transaction. The transaction starts only after the whole body has arrived.
     """
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
+        is_upload = self.body_field and isinstance(self.body_field.field_info, params.Form)
+        max_body_size = limits.MAX_UPLOAD_BYTES if is_upload else limits.MAX_JSON_BODY_BYTES
 
         async def handle_in_transaction(request: Request) -> Response:
             state = request.app.state
@@ -26,7 +30,9 @@ class TransactionalRoute(APIRoute):
                 request.state.session = session
                 request.state.idempotency_record = None
                 try:
-                    response = await handle_request(request)
+                    response = await handle_request(
+                        limit_request_body(request, max_size=max_body_size)
+                    )
                 except AlreadyProcessedError as replay:
                     return Response(replay.response_body, media_type="application/json")
                 if request.state.idempotency_record:

@@ -10,6 +10,8 @@ from plantroom.core.models import REVISION_SETTING
 TENANT_ROLE = "plantroom_tenant"
 COMPANY_SETTING = "plantroom.company_id"
 LOCK_TIMEOUT = "5s"
+# PostgreSQL ends a lock holder that is silent for this long, such as one on a crashed host.
+IDLE_LOCK_HOLDER_TIMEOUT = "60s"
 # PostgreSQL notifies this channel with the company's ID when a write commits.
 REVISION_CHANNEL = "plantroom_revisions"
 
@@ -37,7 +39,13 @@ async def lock_company(session: AsyncSession, company_id: UUID) -> None:
         text(
             "UPDATE company_revisions SET revision = revision + 1 WHERE company_id = :company_id"
             " RETURNING set_config(:setting, revision::text, true),"
+            " set_config('idle_in_transaction_session_timeout', :idle_timeout, true),"
             " pg_notify(:channel, company_id::text)"
         ),
-        {"company_id": company_id, "setting": REVISION_SETTING, "channel": REVISION_CHANNEL},
+        {
+            "company_id": company_id,
+            "setting": REVISION_SETTING,
+            "channel": REVISION_CHANNEL,
+            "idle_timeout": IDLE_LOCK_HOLDER_TIMEOUT,
+        },
     )

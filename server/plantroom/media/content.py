@@ -1,10 +1,13 @@
-"""Checks of uploaded bytes. Every function blocks, so call it in a thread."""
+"""Checks of uploaded bytes. Call a function that decodes an image through `run_image_task`."""
 
+import asyncio
 import os
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from hashlib import sha256
 from io import BytesIO
-from typing import BinaryIO
+from typing import BinaryIO, TypeVar
 
 from PIL import Image, ImageOps
 
@@ -17,6 +20,12 @@ _PDF_TRAILER_SIZE = 1024
 _HASH_CHUNK_SIZE = 256 * 1024
 _REENCODING_QUALITY = 90
 
+InputT = TypeVar("InputT")
+ResultT = TypeVar("ResultT")
+
+# A decoded image and its copy take up to 200 MB, so the thread count bounds the memory of a burst.
+_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+
 
 @dataclass(frozen=True)
 class VerifiedContent:
@@ -24,6 +33,10 @@ class VerifiedContent:
     extension: str
     size: int
     sha256: str
+
+
+async def run_image_task(function: Callable[[InputT], ResultT], argument: InputT) -> ResultT:
+    return await asyncio.get_running_loop().run_in_executor(_executor, function, argument)
 
 
 def calculate_sha256(file: BinaryIO) -> str:

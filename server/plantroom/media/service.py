@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
-from plantroom.media.content import calculate_sha256, verify_content
+from plantroom.media.content import calculate_sha256, run_image_task, verify_content
 from plantroom.media.models import MediaFile
 from plantroom.media.storage import MediaStorage
 from plantroom.media.visibility import select_attachable_media, select_visible_media
@@ -20,7 +20,7 @@ async def store_upload(
 ) -> str:
     """Store `file` and return its key. The same key and bytes again change nothing."""
     uploaded_sha256 = await run_in_threadpool(calculate_sha256, file)
-    content = await run_in_threadpool(verify_content, file)
+    content = await run_image_task(verify_content, file)
     key = key or f"{uuid4()}.{content.extension}"
     if not key.endswith(content.extension):
         raise ApiError(

@@ -1,7 +1,6 @@
 from hashlib import sha256
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +16,7 @@ from plantroom.jobs.models import Job
 from plantroom.jobs.schemas import JobEventKind, JobStatus, VisitReceipt
 from plantroom.jobs.serializers import serialize_job
 from plantroom.jobs.visibility import select_ever_assigned_jobs, select_visible_jobs
+from plantroom.media.content import run_image_task
 from plantroom.media.service import require_attachable_media
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices, get_manager_ids
@@ -138,7 +138,7 @@ async def submit_visit(session: AsyncSession, *, actor: Actor, body: VisitCreate
         technician_id=actor.id,
         started_at=body.started_at,
         closed_at=body.closed_at,
-        signature_png=await run_in_threadpool(decode_signature, body.act.signature_png),
+        signature_png=await run_image_task(decode_signature, body.act.signature_png),
         # Defaults are left out, so that a new optional field does not change stored hashes.
         content_sha256=sha256(body.model_dump_json(exclude_defaults=True).encode()).hexdigest(),
     )
