@@ -2,6 +2,7 @@ export * from './Avatar';
 export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
+export * from './ColumnChart';
 export * from './CountBadge';
 export * from './CountTile';
 export * from './DetailRow';
