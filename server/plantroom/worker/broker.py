@@ -1,5 +1,7 @@
 """The default Celery broker: two tables in the application's PostgreSQL database."""
 
+from typing import Any
+
 from celery import Celery
 from sqlalchemy import NullPool, create_engine, func, select, text
 
@@ -24,7 +26,10 @@ def configure_database_broker(app: Celery, database_url: str) -> None:
         database.execute(select(func.pg_advisory_lock(func.hashtext("plantroom.broker"))))
         database.execute(text(f"CREATE SCHEMA IF NOT EXISTS {BROKER_SCHEMA}"))
         with app.connection_for_write() as broker:
-            app.amqp.queues[app.conf.task_default_queue].declare(channel=broker.default_channel)
+            channel: Any = broker.default_channel
+            app.amqp.queues[app.conf.task_default_queue].declare(channel=channel)
+            # Kombu leaves the transaction of its last query open.
+            channel.session.close()
 
 
 async def purge_consumed_messages(context: WorkerContext) -> None:
