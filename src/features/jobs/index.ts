@@ -8,9 +8,4 @@ export { JobsScreen } from './screens/JobsScreen';
 export { MyJobsScreen } from './screens/MyJobsScreen';
 export { isJobOpen } from './utils/jobState';
 export { getRequestStage, type RequestStage } from './utils/requestStage';
-export {
-  calculateSeasonDeadline,
-  getZonedDate,
-  type Season,
-  SEASONS,
-} from './utils/seasons';
+export { calculateSeasonDeadline, type Season, SEASONS } from './utils/seasons';

@@ -12,3 +12,37 @@ export function parseDate(value: DateInput): Date {
 export function toDateString(value: DateInput): string {
   return lightFormat(parseDate(value), 'yyyy-MM-dd');
 }
+
+export interface ZonedTime {
+  /** `2027-08-31` */
+  date: string;
+  /** `08:00` */
+  time: string;
+}
+
+// Constructing an Intl formatter takes milliseconds on Hermes.
+const zonedFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+
+/** Returns the wall clock at `instant` in `timeZone`, which defaults to the phone's. */
+export function toZonedTime(
+  instant: DateInput,
+  timeZone: string | undefined,
+): ZonedTime {
+  // Hermes lacks the `timeZoneName` offsets that date-fns's zone support needs.
+  const format =
+    zonedFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  zonedFormats.set(timeZone, format);
+  const [month, day, year, hour, minute] = format
+    .format(parseDate(instant))
+    .split(/\D+/);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}

@@ -1,7 +1,7 @@
 import { lastDayOfMonth } from 'date-fns';
 
 import type { Job } from '@/services/api/types';
-import { toDateString } from '@/shared/utils';
+import { parseDate, toDateString, toZonedTime } from '@/shared/utils';
 
 export type Season = NonNullable<Job['season']>;
 
@@ -14,27 +14,6 @@ const LAST_MONTHS: Record<Season, number> = {
   winter: 2,
 };
 
-// @date-fns/tz needs FormatJS polyfills on Hermes, and these Intl options do not.
-function getDatePart(
-  part: 'year' | 'month' | 'day',
-  date: Date,
-  timeZone: string | undefined,
-): number {
-  const options = { [part]: 'numeric', timeZone };
-  return Number(new Intl.DateTimeFormat('en-US', options).format(date));
-}
-
-/** Returns the calendar day of `date` in `timeZone`, as a date-only string. */
-export function getZonedDate(date: Date, timeZone: string | undefined): string {
-  return toDateString(
-    new Date(
-      getDatePart('year', date, timeZone),
-      getDatePart('month', date, timeZone) - 1,
-      getDatePart('day', date, timeZone),
-    ),
-  );
-}
-
 /** Returns the season's next last day in `timeZone`, which may be today. */
 export function calculateSeasonDeadline(
   season: Season,
@@ -42,7 +21,8 @@ export function calculateSeasonDeadline(
   timeZone: string | undefined,
 ): string {
   const lastMonth = LAST_MONTHS[season];
-  const hasPassed = getDatePart('month', now, timeZone) > lastMonth;
-  const year = getDatePart('year', now, timeZone) + (hasPassed ? 1 : 0);
+  const today = parseDate(toZonedTime(now, timeZone).date);
+  const hasPassed = today.getMonth() + 1 > lastMonth;
+  const year = today.getFullYear() + (hasPassed ? 1 : 0);
   return toDateString(lastDayOfMonth(new Date(year, lastMonth - 1)));
 }

@@ -1,13 +1,9 @@
 import { type InferType, object, string } from 'yup';
 
-import {
-  calculateSeasonDeadline,
-  getZonedDate,
-  type Season,
-} from '@/features/jobs';
+import { calculateSeasonDeadline, type Season } from '@/features/jobs';
 import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
-import { parseDate, requiredChoice } from '@/shared/utils';
+import { parseDate, requiredChoice, toZonedTime } from '@/shared/utils';
 
 export const WORK_TIME_MODES = ['season', 'slot'] as const;
 
@@ -48,5 +44,5 @@ export function getWorkTime(
 ): WorkTime {
   return mode === 'season' && season !== ''
     ? { season, deadline: calculateSeasonDeadline(season, now, timeZone) }
-    : { agreedTime, deadline: getZonedDate(parseDate(agreedTime), timeZone) };
+    : { agreedTime, deadline: toZonedTime(agreedTime, timeZone).date };
 }

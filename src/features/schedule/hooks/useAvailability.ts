@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/services/workspace/hooks';
 import { useFormat } from '@/shared/hooks';
-import { parseDate } from '@/shared/utils';
+import { parseDate, toZonedTime } from '@/shared/utils';
 import type { Tone } from '@/theme';
 
-import { toLocalTime } from '../utils/localTime';
 import { formatHours } from '../utils/scheduleFormat';
 import { findHoliday, findShiftAt } from '../utils/userSchedule';
 import { useCachedSchedules } from './useSchedules';
@@ -30,7 +29,7 @@ export function useAvailability(
       return availability;
     }
     const time = parseDate(instant);
-    const { date } = toLocalTime(time, timeZone);
+    const { date } = toZonedTime(time, timeZone);
     for (const [userId, schedule] of schedules) {
       const shift = findShiftAt(schedule, time);
       if (findHoliday(schedule, date, date)) {

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 
 import type { Job, ScheduleRequest } from '@/services/api/types';
 import { useCollection, useCompany } from '@/services/workspace/hooks';
-
-import { toLocalTime } from '../utils/localTime';
+import { toZonedTime } from '@/shared/utils';
 
 const FINISHED_STATUSES: Job['status'][] = [
   'submitted',
@@ -28,7 +27,7 @@ export function useCollidingJobs({ userId, from, to }: ScheduleRequest) {
           job,
           building: buildings.get(job.buildingId),
           date: job.agreedTime
-            ? toLocalTime(job.agreedTime, timeZone).date
+            ? toZonedTime(job.agreedTime, timeZone).date
             : (job.deadline ?? ''),
         }))
         .filter(

@@ -9,15 +9,16 @@ import {
   useRemoteData,
 } from '@/services/workspace/hooks';
 import { useNow } from '@/shared/hooks';
+import { toZonedTime } from '@/shared/utils';
 
-import { addDaysToDate, toLocalTime } from '../utils/localTime';
+import { addDaysToDate } from '../utils/localTime';
 import {
   groupSchedulesByUser,
   type SchedulesByUser,
 } from '../utils/userSchedule';
 
 export function useCompanyToday(): string {
-  return toLocalTime(useNow(), useCompany()?.timeZone).date;
+  return toZonedTime(useNow(), useCompany()?.timeZone).date;
 }
 
 export function useUserName(): (userId: string) => string {

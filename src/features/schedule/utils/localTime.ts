@@ -1,6 +1,5 @@
 // The schedule follows the company's clock, wherever the phone is. Dates are
 // `yyyy-MM-dd` and times `HH:mm`, so that both compare as strings.
-import { TZDate } from '@date-fns/tz';
 import {
   addDays,
   eachDayOfInterval,
@@ -10,24 +9,8 @@ import {
 
 import { parseDate, toDateString } from '@/shared/utils';
 
-export interface LocalTime {
-  date: string;
-  time: string;
-}
-
 // No time zone changes its offset on this date, so every time exists on it.
 const TIME_VALUE_DATE = '2019-01-15';
-
-export function toLocalTime(
-  instant: Date | string,
-  timeZone: string | undefined,
-): LocalTime {
-  const zoned = new TZDate(parseDate(instant), timeZone);
-  return {
-    date: lightFormat(zoned, 'yyyy-MM-dd'),
-    time: lightFormat(zoned, 'HH:mm'),
-  };
-}
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return toDateString(addDays(parseDate(date), dayCount));

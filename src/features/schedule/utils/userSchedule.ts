@@ -1,6 +1,7 @@
 import type { ScheduleRequest, Shift } from '@/services/api/types';
+import { toZonedTime, type ZonedTime } from '@/shared/utils';
 
-import { addDaysToDate, type LocalTime, toLocalTime } from './localTime';
+import { addDaysToDate } from './localTime';
 
 export interface ShiftHours {
   startTime: string;
@@ -37,10 +38,10 @@ export function groupSchedulesByUser(
 ): SchedulesByUser {
   const schedules = new Map<string, UserSchedule>();
   // A conversion is slow on Hermes, and many shifts share their instants.
-  const localTimes = new Map<string, LocalTime>();
+  const localTimes = new Map<string, ZonedTime>();
 
-  function getLocalTime(instant: string): LocalTime {
-    const localTime = localTimes.get(instant) ?? toLocalTime(instant, timeZone);
+  function getLocalTime(instant: string): ZonedTime {
+    const localTime = localTimes.get(instant) ?? toZonedTime(instant, timeZone);
     localTimes.set(instant, localTime);
     return localTime;
   }
