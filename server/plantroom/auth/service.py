@@ -37,13 +37,14 @@ def _require_active(user: User) -> None:
         raise ApiError(ErrorCode.DISABLED, f"user {user.id} is disabled")
 
 
-def _get_account_key(email: str) -> str:
-    return f"login account {email}"
+def _get_account_key(email: str, user: User | None) -> str:
+    """Attempts count against one password, so that a new one set by an admin works at once."""
+    return f"login account {email} {user.password_hash if user else None}"
 
 
 async def start_session(session: AsyncSession, *, user: User, secret_key: SecretStr) -> AuthTokens:
     """Sign in a user who has proved their identity, and forget their failed attempts."""
-    await clear_attempts(session, key=_get_account_key(user.email))
+    await clear_attempts(session, key=_get_account_key(user.email, user))
     device_session = DeviceSession(company_id=user.company_id, user_id=user.id)
     session.add(device_session)
     return _issue_tokens(user, device_session, secret_key)
@@ -53,8 +54,8 @@ async def log_in(
     session: AsyncSession, *, credentials: Credentials, address: str, secret_key: SecretStr
 ) -> AuthTokens:
     address_key = f"login address {address}"
-    account_key = _get_account_key(credentials.email)
     user = await session.scalar(select(User).where(User.email == credentials.email))
+    account_key = _get_account_key(credentials.email, user)
     # These commit, which also returns the connection to the pool while the password is verified.
     await count_attempt(
         session, key=address_key, max_attempts=limits.MAX_LOGIN_ATTEMPTS_PER_ADDRESS

@@ -6,7 +6,7 @@ import time_machine
 from sqlalchemy import text
 
 from plantroom import limits
-from tests.support.api import PASSWORD, get_error, run_concurrently
+from tests.support.api import PASSWORD, get_body, get_error, run_concurrently
 from tests.support.workspace import create_email
 
 MAX_ATTEMPTS = limits.MAX_LOGIN_ATTEMPTS_PER_ACCOUNT
@@ -47,6 +47,14 @@ def test_block_ends_with_its_window(client, admin):
 
     with time_machine.travel(datetime.now(UTC) + window):
         assert log_in(client, admin.email).status_code == 200
+
+
+def test_password_set_by_an_admin_ends_the_block(client, admin, technician):
+    fail_logins(client, technician.email)
+
+    get_body(admin.post(f"/users/{technician.id}/password", {"password": "new-password"}))
+
+    assert log_in(client, technician.email, "new-password").status_code == 200
 
 
 def test_successful_login_resets_the_account_count(client, admin):
