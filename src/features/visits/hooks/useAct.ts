@@ -11,12 +11,12 @@ import { useToast } from '@/shared/components';
 
 import { ensureActPdf } from '../utils/actPdf';
 import {
-  buildCloseWrite,
   type CloseBlocker,
   findCloseBlocker,
   getActNumber,
 } from '../utils/closing';
 import { sanitizeText } from '../utils/draftChanges';
+import { queueVisit } from '../utils/queueVisit';
 import { useEditDraft } from './useEditDraft';
 import { useVisitNavigation } from './useVisitNavigation';
 
@@ -74,24 +74,15 @@ export function useAct(draft: VisitDraft) {
     }
   }
 
-  /** Resolves to false when an edit during the rendering removed the signature. */
-  async function queueVisit(): Promise<boolean> {
-    await ensureActPdf(pdfServices, draft);
-    await drafts.flush();
-    const signedDraft = drafts.getDraft(visitId);
-    if (!signedDraft?.pdfRemoteKey) {
-      return false;
-    }
-    await outbox.enqueue(buildCloseWrite(signedDraft), visitId);
-    return true;
-  }
-
   async function closeVisit(): Promise<void> {
     if (blocker) {
       reportBlocker(blocker);
       return;
     }
-    if ((await run(queueVisit))?.data) {
+    const result = await run(() =>
+      queueVisit({ ...pdfServices, outbox }, draft),
+    );
+    if (result?.data) {
       if (sync.status.getValue().isOffline) {
         showToast(t('visits.act.closedOffline'), 'queued');
       } else {

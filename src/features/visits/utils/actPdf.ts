@@ -6,7 +6,7 @@ import { buildActHtml } from './buildActHtml';
 
 const THUMBNAIL_EDGE_PX = 480;
 
-type PdfServices = Pick<Workspace, 'drafts' | 'media'> &
+export type PdfServices = Pick<Workspace, 'drafts' | 'media'> &
   Pick<DeviceServices, 'files' | 'images' | 'pdf'>;
 
 /** A rework's photo may not have been downloaded, which must not block the act offline. */
