@@ -1,5 +1,4 @@
 import { expect, test } from '../support/fixtures';
-import { restartApp } from '../support/phone';
 import { submitSignInForm } from '../support/signIn';
 
 test('a disabled account is signed out, and its jobs are listed for reassignment', async ({
@@ -22,7 +21,6 @@ test('a disabled account is signed out, and its jobs are listed for reassignment
   await page.getByRole('button', { name: 'Disable', exact: true }).click();
 
   await expect(page.getByRole('button', { name: job.title })).toBeVisible();
-  await restartApp(technicianPage);
   await expect(
     technicianPage.getByText('Your company has disabled this account'),
   ).toBeVisible();
