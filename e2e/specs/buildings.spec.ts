@@ -105,6 +105,7 @@ test('a property manager reads the book of a linked building only', async ({
     }),
   );
   const page = await openApp(client);
+  await page.getByRole('tab', { name: 'My Table' }).click();
   await expect(page.getByRole('button', { name })).toBeVisible();
   await expect(page.getByText('Elm Terrace')).toBeHidden();
 

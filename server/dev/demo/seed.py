@@ -12,6 +12,7 @@ from dev.demo.history import seed_history
 from dev.demo.jobs import seed_jobs
 from dev.demo.mail import discard_queued_mail
 from dev.demo.notices import mark_old_notices_read
+from dev.demo.quotes import seed_quotes
 from dev.demo.schedule import seed_schedule
 from dev.demo.templates import seed_templates
 from dev.demo.users import seed_users
@@ -31,6 +32,7 @@ _STEPS = [
     seed_history,
     seed_book_entries,
     seed_jobs,
+    seed_quotes,
     seed_schedule,
     archive_buildings,
     mark_old_notices_read,

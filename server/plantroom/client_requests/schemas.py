@@ -13,6 +13,6 @@ class ClientRequestCreate(RequestModel):
     building_id: UUID
     title: Title
     description: LongText = ""
-    photos: Annotated[
-        list[PhotoInput], Field(max_length=limits.MAX_CLIENT_REQUEST_PHOTOS), UNIQUE_PHOTO_KEYS
-    ] = []
+    photos: Annotated[list[PhotoInput], UNIQUE_PHOTO_KEYS] = Field(
+        default=[], max_length=limits.MAX_CLIENT_REQUEST_PHOTOS
+    )

@@ -61,7 +61,7 @@ def test_building_must_be_the_client_s_own(workspace, other_workspace, property_
 
 
 def test_archived_building_takes_no_request(workspace, property_manager, building):
-    workspace.update_building(building, archived=True)
+    get_body(workspace.admin.post(f"/buildings/{building['id']}/archive"))
 
     assert get_error(post_request(property_manager, building)) == (409, "building_archived")
 

@@ -139,7 +139,7 @@ def test_edit_that_started_before_the_approval_is_refused(manager, property_mana
 def test_quote_of_an_archived_building_cannot_be_decided(
     workspace, property_manager, building, quote
 ):
-    workspace.update_building(building, archived=True)
+    get_body(workspace.admin.post(f"/buildings/{building['id']}/archive"))
 
     assert get_error(post_decision(property_manager, quote, **SLOT)) == (409, "building_archived")
 

@@ -1,16 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { array, object, string } from 'yup';
+import { array, type InferType, object, string } from 'yup';
 
 import { createPhotos } from '@/features/visits';
 import { useRecordForm, useSortedRecords } from '@/features/workspace';
 import { buildReportProblemRequest } from '@/services/api/endpoints/clientRequests.api';
 import { limits } from '@/services/api/generated/limits';
+import type { Job } from '@/services/api/types';
 import { optionalText, requiredChoice, requiredText } from '@/shared/utils';
 
 const schema = object({
-  buildingId: requiredChoice(),
+  buildingId: requiredChoice<string>(),
   title: requiredText(limits.maxTitleLength),
   description: optionalText(limits.maxLongTextLength),
   photoKeys: array(string().required()).required(),
@@ -24,7 +25,7 @@ export function useClientRequestForm(buildingId: string | undefined) {
   );
   const onlyBuildingId = buildings.length === 1 ? buildings[0]?.id : undefined;
 
-  const recordForm = useRecordForm({
+  const recordForm = useRecordForm<InferType<typeof schema>, Job>({
     resolver: yupResolver(schema),
     values: {
       buildingId: buildingId ?? onlyBuildingId ?? '',
