@@ -7,11 +7,15 @@ import { renderApp } from './renderApp';
 // The tab view updates its state on a timer after a switch.
 const TAB_TRANSITION_MS = 50;
 
-export async function openMoreTab() {
-  fireEvent.press(await screen.findByLabelText('More'));
+export async function openTab(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
   await act(
     () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)),
   );
+}
+
+export function openMoreTab() {
+  return openTab('More');
 }
 
 /** Renders `Component` as the More tab, for the rest of the test file. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
+import { openTab } from '../../support/renderInWorkspace';
 import { colleague, heating, manager, technician } from './factories';
 
 const WEDNESDAY_MORNING = new Date('2027-07-07T10:00');
@@ -21,7 +22,7 @@ export function renderSchedule(user, records = {}) {
 
 export async function openSchedule(user, records = {}) {
   const app = await renderSchedule(user, records);
-  fireEvent.press(await screen.findByLabelText(/^Schedule/));
+  await openTab(/^Schedule/);
   await screen.findByText('Heating');
   return app;
 }
