@@ -10,7 +10,7 @@ test('Quotes', async ({ openApp, capture }) => {
   await capture('quotes-waiting');
   await page.getByRole('tab', { name: 'Decided' }).click();
   await capture('quotes-decided');
-  await page.getByRole('tab', { name: 'Waiting' }).click();
+  await page.getByRole('tab', { name: 'Waiting', exact: true }).click();
 
   await card.click();
   await capture('quotes-job-client');
