@@ -3,9 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOpenJobCounts } from '@/features/jobs';
-import { QueuedPill } from '@/features/workspace';
+import { QueuedPill, useIsClient } from '@/features/workspace';
 import type { Building } from '@/services/api/types';
-import { Pill, PillRow, Text, Touchable } from '@/shared/components';
+import {
+  ListRow,
+  Pill,
+  PillRow,
+  RowGroup,
+  Text,
+  Touchable,
+} from '@/shared/components';
 import { useTheme } from '@/theme';
 
 export function BuildingSummary({ building }: { building: Building }) {
@@ -14,6 +21,9 @@ export function BuildingSummary({ building }: { building: Building }) {
   const navigation = useNavigation();
   const openJobCount = useOpenJobCounts().get(building.id) ?? 0;
   const openJobsLabel = t('buildings.openJobs', { count: openJobCount });
+  const isClient = useIsClient();
+  const openJobList = (): void =>
+    navigation.navigate('JobList', { buildingId: building.id });
   return (
     <View style={tw`gap-2 pb-0.5`}>
       <View>
@@ -24,28 +34,40 @@ export function BuildingSummary({ building }: { building: Building }) {
           {building.address}
         </Text>
       </View>
-      <PillRow>
-        {openJobCount > 0 ? (
-          <Touchable
-            aria-label={openJobsLabel}
-            onPress={() =>
-              navigation.navigate('JobList', { buildingId: building.id })
-            }
-            style={tw`-my-3 justify-center`}
-          >
-            <Pill
-              label={openJobsLabel}
-              tone="info"
-              icon="clipboard-text-outline"
-            />
-          </Touchable>
-        ) : (
-          <Pill
-            label={building.archived ? t('buildings.archived') : openJobsLabel}
+      {isClient && openJobCount > 0 ? (
+        <RowGroup>
+          <ListRow
+            icon="calendar-clock-outline"
+            tone="info"
+            title={t('buildings.jobsAndDeadlines')}
+            subtitle={openJobsLabel}
+            onPress={openJobList}
           />
-        )}
-        <QueuedPill recordId={building.id} />
-      </PillRow>
+        </RowGroup>
+      ) : (
+        <PillRow>
+          {openJobCount > 0 ? (
+            <Touchable
+              aria-label={openJobsLabel}
+              onPress={openJobList}
+              style={tw`-my-3 justify-center`}
+            >
+              <Pill
+                label={openJobsLabel}
+                tone="info"
+                icon="clipboard-text-outline"
+              />
+            </Touchable>
+          ) : (
+            <Pill
+              label={
+                building.archived ? t('buildings.archived') : openJobsLabel
+              }
+            />
+          )}
+          <QueuedPill recordId={building.id} />
+        </PillRow>
+      )}
     </View>
   );
 }
