@@ -3,6 +3,7 @@ export { PhotoGrid } from './components/PhotoGrid';
 export { PhotoProblemMessage } from './components/PhotoProblemMessage';
 export { PhotoSourceMenu } from './components/PhotoSourceMenu';
 export { useAddPhotos } from './hooks/useAddPhotos';
+export { useShareDownload } from './hooks/useShareDownload';
 export { useSharePdf } from './hooks/useSharePdf';
 export { PdfDocumentScreen } from './screens/PdfDocumentScreen';
 export { PhotoGalleryScreen } from './screens/PhotoGalleryScreen';

@@ -16,6 +16,7 @@ import {
 } from '../media/downloadFile';
 import { MediaStore } from '../media/MediaStore';
 import { listOfflineMediaKeys } from '../media/offlineMedia';
+import { TransientFileStore } from '../media/TransientFileStore';
 import { Outbox } from '../outbox/Outbox';
 import { OutboxStore } from '../outbox/OutboxStore';
 import type { Clock } from '../runtime/clock';
@@ -49,6 +50,7 @@ export class Workspace {
   readonly outbox: Outbox;
   readonly drafts: DraftStore;
   readonly media: MediaStore;
+  readonly transientFiles: TransientFileStore;
   private readonly storage: UserStorage;
   private readonly outboxStore: OutboxStore;
   private readonly clock: Clock;
@@ -78,6 +80,7 @@ export class Workspace {
       api: this.api,
       downloadFile: this.downloadFile,
     });
+    this.transientFiles = new TransientFileStore(userId, device.files);
     this.sync = new SyncEngine({
       cache: this.cache,
       clock,
@@ -125,6 +128,9 @@ export class Workspace {
         ),
       })
       .catch(logFailure('media cleanup'));
+    this.transientFiles
+      .removeAllFiles()
+      .catch(logFailure('transient file cleanup'));
   }
 
   /** Sends what is queued and downloads what changed. It never rejects. */
@@ -142,6 +148,7 @@ export class Workspace {
   /** Keeps drafts, the outbox and their files for this user's next sign-in. */
   async removeDownloadedData(): Promise<void> {
     await this.cache.removeStoredData();
+    await this.transientFiles.removeAllFiles();
     await this.media.removeFiles({
       exceptKeys: new Set(this.listUnsentMediaKeys()),
     });
