@@ -16,7 +16,9 @@ from plantroom.companies.routes import router as companies_router
 from plantroom.core.database import create_database_engine
 from plantroom.core.error_handlers import add_error_handlers
 from plantroom.departments.routes import router as departments_router
+from plantroom.dispatch.routes import router as dispatch_router
 from plantroom.health.routes import router as health_router
+from plantroom.job_history.routes import router as job_history_router
 from plantroom.jobs.routes import router as jobs_router
 from plantroom.live.listener import RevisionListener
 from plantroom.live.routes import router as live_router
@@ -24,6 +26,7 @@ from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
 from plantroom.notices.routes import router as notices_router
 from plantroom.operations.request_log import RequestLogMiddleware
+from plantroom.plans.routes import router as plans_router
 from plantroom.quotes.routes import router as quotes_router
 from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
@@ -40,11 +43,14 @@ ROUTERS = [
     client_requests_router,
     companies_router,
     departments_router,
+    dispatch_router,
     health_router,
+    job_history_router,
     jobs_router,
     live_router,
     media_router,
     notices_router,
+    plans_router,
     quotes_router,
     schedule_router,
     sync_router,

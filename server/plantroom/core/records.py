@@ -1,7 +1,7 @@
 """Reading and editing records, for the services of every domain."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -36,6 +36,25 @@ async def get_record(
             fields={field: FieldErrorCode.NOT_FOUND} if field else None,
         )
     return record
+
+
+async def get_records(
+    session: AsyncSession,
+    statement: SelectOfScalar[ModelT],
+    record_ids: Collection[UUID],
+    *,
+    field: str,
+) -> Sequence[ModelT]:
+    """Return one row of `statement` for each distinct ID, or raise a 404 at `field`."""
+    condition = statement.selected_columns.id.in_(record_ids)
+    records = (await session.exec(statement.where(condition))).all()
+    if len(records) != len(set(record_ids)):
+        raise ApiError(
+            ErrorCode.NOT_FOUND,
+            f"{field} names a {statement.column_descriptions[0]['name']} that was not found",
+            fields={field: FieldErrorCode.NOT_FOUND},
+        )
+    return records
 
 
 async def has_rows(session: AsyncSession, statement: SelectOfScalar[Any]) -> bool:

@@ -2,6 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
@@ -17,6 +18,7 @@ from plantroom.core.models import (
 )
 from plantroom.jobs.schemas import JobEventKind, JobStatus, JobType
 from plantroom.jobs.seasons import Season
+from plantroom.plans.recurrence import IntervalUnit
 
 
 class Job(Synced, Versioned, Record, table=True):
@@ -26,7 +28,16 @@ class Job(Synced, Versioned, Record, table=True):
         create_foreign_key("assignee_id", "users"),
         create_foreign_key("reporter_id", "users"),
         create_foreign_key("checklist_template_id", "templates"),
+        create_foreign_key("plan_id", "plans"),
         create_index("number", unique=True),
+        create_index("plan_id", "occurrence_date", unique=True),
+        create_index("assignee_id", "number"),
+        Index(
+            "ix_jobs_search_text",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
         create_index("revision", "id"),
         create_index("window_time"),
         create_index("assignee_id", "window_time"),
@@ -50,6 +61,13 @@ class Job(Synced, Versioned, Record, table=True):
     updated_at: datetime = Field(default_factory=get_current_time)
     # When the job ceased to need anyone's attention. Sync omits it some time after that.
     window_time: datetime | None = None
+    plan_id: UUID | None = None
+    # The plan's date that this job covers, wherever it is moved. Null once the plan cancels it.
+    occurrence_date: date | None = None
+    interval_count: int | None = None
+    interval_unit: IntervalUnit | None = Field(default=None, sa_type=create_enum_type(IntervalUnit))
+    # Written by a trigger, and read by the SQL function `search_job_numbers`
+    search_text: str | None = None
 
 
 class JobAssignment(TenantModel, table=True):

@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,22 +15,21 @@ from plantroom.companies.service import get_company_date
 from plantroom.core.clock import get_current_time
 from plantroom.core.records import apply_changes, get_record, require_version
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
-from plantroom.jobs.events import record_job_event
-from plantroom.jobs.models import Job, JobAssignment
+from plantroom.jobs.assignments import notify_assignees, record_assignments
+from plantroom.jobs.events import add_edit_event, record_job_event
+from plantroom.jobs.models import Job
 from plantroom.jobs.rules import EDITABLE_STATUSES, calculate_planning_status, require_status
 from plantroom.jobs.schemas import JobCreate, JobEventKind, JobStatus, JobUpdate
 from plantroom.jobs.seasons import calculate_season_deadline
 from plantroom.jobs.visibility import select_visible_jobs
-from plantroom.mail.service import queue_new_job_mail
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import create_notices
 from plantroom.sync.removals import add_removal
 from plantroom.templates.visibility import select_visible_templates
 from plantroom.users.schemas import STAFF_ROLES
 from plantroom.users.visibility import select_visible_users
 
 
-async def _validate_references(
+async def validate_references(
     session: AsyncSession, *, actor: Actor, values: Mapping[str, Any]
 ) -> None:
     """Check the building, assignee and template that `values` names."""
@@ -67,43 +65,20 @@ async def _add_season_deadline(
         values["deadline"] = calculate_season_deadline(season=values["season"], today=today)
 
 
-async def _record_assignment(
-    session: AsyncSession, *, actor: Actor, job: Job, previous_assignee_id: UUID | None
-) -> None:
-    if previous_assignee_id:
-        add_removal(session, job, user_id=previous_assignee_id)
-        await create_notices(
-            session,
-            kind=NoticeKind.JOB_REASSIGNED,
-            actor=actor,
-            recipient_ids=[previous_assignee_id],
-            job=job,
-        )
-    if job.assignee_id:
-        job.building_locked = True
-        await session.exec(
-            insert(JobAssignment)
-            .values(company_id=job.company_id, job_id=job.id, user_id=job.assignee_id)
-            .on_conflict_do_nothing()
-        )
-        await create_notices(
-            session, kind=NoticeKind.NEW_JOB, actor=actor, recipient_ids=[job.assignee_id], job=job
-        )
-        if job.assignee_id != actor.id:
-            queue_new_job_mail(session, job=job, user_id=job.assignee_id)
+async def get_next_job_number(session: AsyncSession, *, company_id: UUID) -> int:
+    statement = select(func.max(Job.number)).where(Job.company_id == company_id)
+    return (await session.scalar(statement) or 0) + 1
 
 
 async def create_job(session: AsyncSession, *, actor: Actor, body: JobCreate) -> Job:
     values = body.model_dump()
-    await _validate_references(session, actor=actor, values=values)
+    await validate_references(session, actor=actor, values=values)
     await _add_season_deadline(session, actor=actor, values=values)
-    last_number = await session.scalar(
-        select(func.max(Job.number)).where(Job.company_id == actor.company_id)
-    )
-    job = Job(company_id=actor.company_id, number=(last_number or 0) + 1, **values)
+    number = await get_next_job_number(session, company_id=actor.company_id)
+    job = Job(company_id=actor.company_id, number=number, **values)
     job.status = calculate_planning_status(job)
     session.add(job)
-    await _record_assignment(session, actor=actor, job=job, previous_assignee_id=None)
+    await record_assignments(session, actor=actor, assignments=[(job, None)])
     await record_job_event(
         session, actor=actor, job=job, kind=JobEventKind.CREATED, assignee_id=job.assignee_id
     )
@@ -123,8 +98,10 @@ async def update_job(session: AsyncSession, *, actor: Actor, job_id: UUID, body:
         raise ApiError(ErrorCode.JOB_BUILDING_LOCKED, f"job {job.number} was quoted or assigned")
     if job.status == JobStatus.QUOTED and (changes.get("agreed_time") or changes.get("season")):
         raise ApiError(ErrorCode.QUOTE_PENDING, f"job {job.number} has a pending quote")
-    await _validate_references(session, actor=actor, values=changes)
-    await _add_season_deadline(session, actor=actor, values=changes)
+    await validate_references(session, actor=actor, values=changes)
+    # `changes` lacks a deadline that was sent and equals the stored one.
+    if not body.deadline:
+        await _add_season_deadline(session, actor=actor, values=changes)
 
     previous_values = apply_changes(job, changes)
     job.status = calculate_planning_status(job)
@@ -134,23 +111,9 @@ async def update_job(session: AsyncSession, *, actor: Actor, job_id: UUID, body:
         ):
             add_removal(session, job, user_id=user_id)
     if "assignee_id" in previous_values:
-        await _record_assignment(
-            session, actor=actor, job=job, previous_assignee_id=previous_values["assignee_id"]
-        )
+        assignments = [(job, previous_values["assignee_id"])]
+        await record_assignments(session, actor=actor, assignments=assignments)
     else:
-        await create_notices(
-            session,
-            kind=NoticeKind.JOB_CHANGED,
-            actor=actor,
-            recipient_ids=[job.assignee_id],
-            job=job,
-        )
-    await record_job_event(
-        session,
-        actor=actor,
-        job=job,
-        kind=JobEventKind.EDITED,
-        previous_values=previous_values,
-        new_values={name: changes[name] for name in previous_values},
-    )
+        await notify_assignees(session, actor=actor, kind=NoticeKind.JOB_CHANGED, jobs=[job])
+    add_edit_event(session, actor=actor, job=job, previous_values=previous_values)
     return job

@@ -11,6 +11,7 @@ from plantroom.acts.schemas import ActSummary, ClientActSummary, ConflictReason
 from plantroom.core.schemas import OMITTED, LongText, RequestModel, ResponseModel, UpdateModel
 from plantroom.jobs.seasons import Season
 from plantroom.media.schemas import UNIQUE_PHOTO_KEYS, PhotoInput, PhotoRead
+from plantroom.plans.recurrence import IntervalUnit
 from plantroom.quotes.schemas import QuoteRead
 from plantroom.visits.schemas import VisitRead
 
@@ -36,6 +37,7 @@ class JobStatus(StrEnum):
 class JobEventKind(StrEnum):
     CREATED = "created"
     EDITED = "edited"
+    COMMENTED = "commented"
     PHOTOS_ADDED = "photosAdded"
     STARTED = "started"
     SUBMITTED = "submitted"
@@ -118,6 +120,9 @@ class JobRead(ClientJobRead):
     acts: Sequence[ActSummary] = Field(description="Every act, oldest first.")
     checklist_template_id: UUID | None
     building_locked: bool = Field(description="True once the job has been quoted or assigned.")
+    plan_id: UUID | None
+    interval_count: int | None = Field(description="How often the job's plan recurs.")
+    interval_unit: IntervalUnit | None
     conflict: bool
     conflict_reason: ConflictReason | None
     rework_visit: VisitRead | None = Field(description="The rejected visit, during its rework.")

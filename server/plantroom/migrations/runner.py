@@ -35,6 +35,7 @@ BEGIN
         EXECUTE 'GRANT SELECT, INSERT, UPDATE, DELETE ON ' || table_name || ' TO {TENANT_ROLE}';
     END LOOP;
     GRANT SELECT ON sync_epoch TO {TENANT_ROLE};
+    GRANT EXECUTE ON FUNCTION search_job_numbers TO {TENANT_ROLE};
 END $$
 """
 

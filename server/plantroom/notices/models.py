@@ -23,6 +23,7 @@ class Notice(Synced, Record, table=True):
     ref_id: UUID
     job_id: UUID | None = None
     job_number: int | None = None
+    job_count: int | None = None
     job_title: str | None = None
     building_name: str | None = None
     visit_id: UUID | None = None

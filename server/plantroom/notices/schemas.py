@@ -14,6 +14,7 @@ class NoticeKind(StrEnum):
     JOB_CHANGED = "jobChanged"
     JOB_REASSIGNED = "jobReassigned"
     JOB_CANCELLED = "jobCancelled"
+    JOB_COMMENTED = "jobCommented"
     ACT_SUBMITTED = "actSubmitted"
     ACT_APPROVED = "actApproved"
     ACT_REJECTED = "actRejected"
@@ -41,11 +42,12 @@ class NoticeRead(ResponseModel):
     ref_id: UUID = Field(description="The act, schedule request or job that `kind` is about.")
     job_id: UUID | None
     job_number: int | None
+    job_count: int | None = Field(description="Above 1, `jobId` is the earliest of that many jobs.")
     job_title: str | None
     building_name: str | None
     visit_id: UUID | None
     actor_name: str | None
-    reason: str | None = Field(description="Why an act was rejected or dismissed.")
+    reason: str | None = Field(description="Why an act was rejected or dismissed, or a comment.")
     read: bool
     created_at: datetime
     window_time: datetime | None

@@ -52,6 +52,8 @@ async def create_notices(
     recipient_ids: Iterable[UUID | None],
     job: Job,
     act: Act | None = None,
+    job_count: int = 1,
+    comment: str | None = None,
 ) -> None:
     """Notify each recipient, except `actor`, of something that `actor` did to `job`."""
     building = await session.get_one(Building, (job.company_id, job.building_id))
@@ -63,10 +65,11 @@ async def create_notices(
         ref_id=act.id if act else job.id,
         job_id=job.id,
         job_number=job.number,
+        job_count=job_count,
         job_title=job.title,
         building_name=building.name,
         visit_id=act.visit_id if act else None,
-        reason=act.reject_reason if act else None,
+        reason=act.reject_reason if act else comment,
     )
 
 

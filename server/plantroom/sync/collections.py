@@ -17,6 +17,7 @@ from plantroom.departments.visibility import select_visible_departments
 from plantroom.jobs.serializers import serialize_jobs
 from plantroom.jobs.visibility import select_visible_jobs
 from plantroom.notices.visibility import select_visible_notices
+from plantroom.plans.visibility import select_visible_plans
 from plantroom.schedule.serializers import serialize_schedule_requests
 from plantroom.schedule.visibility import select_visible_schedule_requests, select_visible_shifts
 from plantroom.templates.visibility import select_visible_templates
@@ -44,6 +45,7 @@ COLLECTIONS: list[SyncCollection[Any]] = [
     SyncCollection("users", select_visible_users, serialize_users),
     SyncCollection("templates", select_visible_templates),
     SyncCollection("buildings", select_visible_buildings, serialize_buildings),
+    SyncCollection("plans", select_visible_plans),
     SyncCollection("jobs", select_visible_jobs, serialize_jobs, window_column="window_time"),
     SyncCollection("shifts", select_visible_shifts, window_column="end"),
     SyncCollection(

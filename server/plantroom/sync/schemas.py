@@ -9,6 +9,7 @@ from plantroom.core.schemas import ResponseModel
 from plantroom.departments.schemas import DepartmentRead
 from plantroom.jobs.schemas import ClientJobRead, JobRead
 from plantroom.notices.schemas import NoticeRead
+from plantroom.plans.schemas import PlanRead
 from plantroom.schedule.schemas import ScheduleRequestRead, ShiftRead
 from plantroom.templates.schemas import TemplateRead
 from plantroom.users.schemas import ClientUserRead, UserRead
@@ -20,6 +21,7 @@ class SyncChanges(ResponseModel):
     departments: list[DepartmentRead]
     templates: list[TemplateRead]
     buildings: list[BuildingRead | ClientBuildingRead]
+    plans: list[PlanRead]
     jobs: list[JobRead | ClientJobRead]
     shifts: list[ShiftRead]
     schedule_requests: list[ScheduleRequestRead]

@@ -10,6 +10,8 @@ from plantroom.core.records import apply_changes, get_record, has_rows, require_
 from plantroom.errors import ApiError, ErrorCode
 from plantroom.jobs.models import Job
 from plantroom.jobs.visibility import select_visible_jobs
+from plantroom.plans.models import RecurringJobPlan
+from plantroom.plans.visibility import select_visible_plans
 from plantroom.sync.removals import add_removal
 from plantroom.templates.models import Template
 from plantroom.templates.schemas import TemplateCreate, TemplateItemInput, TemplateUpdate
@@ -47,5 +49,8 @@ async def delete_template(session: AsyncSession, *, actor: Actor, template_id: U
     )
     if await has_rows(session, open_jobs):
         raise ApiError(ErrorCode.TEMPLATE_IN_USE, f"template {template.id} has open jobs")
+    plans = select_visible_plans(actor).where(RecurringJobPlan.checklist_template_id == template.id)
+    if await has_rows(session, plans):
+        raise ApiError(ErrorCode.TEMPLATE_IN_USE, f"template {template.id} has recurring plans")
     template.deleted = True
     add_removal(session, template)

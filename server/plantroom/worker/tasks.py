@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import func, select
 
 from plantroom.mail.delivery import send_queued_mail
+from plantroom.plans.task import create_recurring_jobs
 from plantroom.worker.broker import purge_consumed_messages
 from plantroom.worker.cleanup import purge_expired_rows, remove_unreferenced_media
 from plantroom.worker.context import WorkerContext
@@ -15,6 +16,7 @@ Task = Callable[[WorkerContext], Awaitable[None]]
 # A task may be interrupted or run more often than its interval, so it must be safe to repeat.
 INTERVAL_BY_TASK: dict[Task, timedelta] = {
     send_queued_mail: timedelta(seconds=5),
+    create_recurring_jobs: timedelta(minutes=5),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rows: timedelta(hours=1),
     remove_unreferenced_media: timedelta(days=1),

@@ -36,6 +36,7 @@ export function NoticeRow({ notice }: { notice: ListedNotice }) {
           <Text variant={notice.read ? 'body' : 'label'} style={tw`pr-6`}>
             {t([`notices.kinds.${notice.kind}`, 'notices.unknownKind'], {
               actorName: notice.actorName ?? t('notices.unknownActor'),
+              count: notice.jobCount ?? 1,
             })}
           </Text>
           {notice.jobTitle ? (

@@ -42,6 +42,11 @@ const NOTICE_KINDS: Record<Notice['kind'], NoticeKindDefinition> = {
     getLink: getJobLink,
   },
   jobCancelled: { icon: 'cancel', tone: 'neutral', getLink: getJobLink },
+  jobCommented: {
+    icon: 'comment-text-outline',
+    tone: 'primary',
+    getLink: getJobLink,
+  },
   actSubmitted: { icon: 'file-sign', tone: 'review', getLink: getActLink },
   actApproved: {
     icon: 'check-decagram-outline',

@@ -12,6 +12,7 @@ function convertReminder(reminder: FiredReminder): ListedNotice {
     kind: 'departureReminder',
     refId: reminder.jobId,
     jobId: reminder.jobId,
+    jobCount: 1,
     jobTitle: reminder.jobTitle,
     buildingName: reminder.buildingName,
     visitId: null,
