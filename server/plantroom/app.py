@@ -17,6 +17,7 @@ from plantroom.core.database import create_database_engine
 from plantroom.core.error_handlers import add_error_handlers
 from plantroom.departments.routes import router as departments_router
 from plantroom.dispatch.routes import router as dispatch_router
+from plantroom.faults.routes import router as faults_router
 from plantroom.health.routes import router as health_router
 from plantroom.job_history.routes import router as job_history_router
 from plantroom.jobs.routes import router as jobs_router
@@ -24,6 +25,7 @@ from plantroom.live.listener import RevisionListener
 from plantroom.live.routes import router as live_router
 from plantroom.media.routes import router as media_router
 from plantroom.media.storage import MediaStorage
+from plantroom.meters.routes import router as meters_router
 from plantroom.notices.routes import router as notices_router
 from plantroom.operations.request_log import RequestLogMiddleware
 from plantroom.plans.routes import router as plans_router
@@ -44,11 +46,13 @@ ROUTERS = [
     companies_router,
     departments_router,
     dispatch_router,
+    faults_router,
     health_router,
     job_history_router,
     jobs_router,
     live_router,
     media_router,
+    meters_router,
     notices_router,
     plans_router,
     quotes_router,

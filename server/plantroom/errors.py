@@ -36,6 +36,8 @@ class ErrorCode(StrEnum):
     VISIT_CONTENT_DIFFERS = auto()
     ACT_ALREADY_DECIDED = auto()
     ACT_DECISION_NOT_ALLOWED = auto()
+    FAULT_CLOSED = auto()
+    FAULT_HAS_FOLLOW_UP = auto()
     HOLIDAY_OVERLAP = auto()
     SHIFT_OVERLAP = auto()
     NO_FREE_DAYS = auto()
@@ -110,6 +112,8 @@ _CODES_BY_STATUS = {
         ErrorCode.VISIT_CONTENT_DIFFERS,
         ErrorCode.ACT_ALREADY_DECIDED,
         ErrorCode.ACT_DECISION_NOT_ALLOWED,
+        ErrorCode.FAULT_CLOSED,
+        ErrorCode.FAULT_HAS_FOLLOW_UP,
         ErrorCode.HOLIDAY_OVERLAP,
         ErrorCode.SHIFT_OVERLAP,
         ErrorCode.NO_FREE_DAYS,

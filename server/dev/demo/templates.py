@@ -33,5 +33,5 @@ async def seed_templates(workspace: Workspace) -> None:
             if item.text in _MONTHLY_ITEM_TEXTS
         ],
     )
-    template = create_template(workspace.session, actor=workspace.manager, body=body)
+    template = await create_template(workspace.session, actor=workspace.manager, body=body)
     workspace.templates[template.name] = TemplateRead.model_validate(template)

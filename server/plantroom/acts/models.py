@@ -40,6 +40,7 @@ class Act(Record, table=True):
     started_at: datetime
     closed_at: datetime
     fault_count: int
+    warning_count: int
     material_count: int
     photo_count: int
 
@@ -50,3 +51,8 @@ class Act(Record, table=True):
     reject_reason: str | None = None
     approver_id: UUID | None = None
     decided_at: datetime | None = None
+
+    @property
+    def checked_at(self) -> datetime:
+        """Orders visits. A phone whose clock runs ahead must not hide later ones."""
+        return min(self.closed_at, self.received_at)

@@ -90,6 +90,7 @@ class ClientActSummary(ResponseModel):
 
 class ActSummary(ClientActSummary):
     received_at: datetime
+    warning_count: int = Field(description="The number of readings with a warning.")
     approver_id: UUID | None = Field(description="Who approved, rejected or dismissed the act.")
     reject_reason: str | None = Field(description="Why the act was rejected or dismissed.")
     conflict_reason: ConflictReason | None

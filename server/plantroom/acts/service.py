@@ -11,18 +11,21 @@ from plantroom.acts.serializers import serialize_acts
 from plantroom.acts.visibility import select_visible_acts
 from plantroom.auth.actor import Actor
 from plantroom.book.service import create_visit_entry
-from plantroom.buildings.equipment import record_approved_answers
+from plantroom.buildings.equipment import record_checks
 from plantroom.buildings.service import get_building
 from plantroom.core.clock import get_current_time
+from plantroom.core.models import mark_changed
 from plantroom.core.pagination import Cursor, PageQuery, fetch_page
 from plantroom.core.records import get_record
 from plantroom.errors import ApiError, ErrorCode
+from plantroom.faults.tracking import track_faults
 from plantroom.jobs.events import record_job_event
 from plantroom.jobs.models import Job
 from plantroom.jobs.rules import WORKABLE_STATUSES
 from plantroom.jobs.schemas import JobEventKind, JobStatus
 from plantroom.jobs.service import get_job
 from plantroom.mail.service import queue_act_approved_mail
+from plantroom.meters.series import record_readings
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices
 from plantroom.visits.models import Answer
@@ -97,13 +100,11 @@ async def _apply_approval(session: AsyncSession, *, actor: Actor, job: Job, act:
 
     await create_visit_entry(session, job=job, act=act)
     await queue_act_approved_mail(session, job=job, act=act)
-    await record_approved_answers(
-        session,
-        building=await get_building(session, actor=actor, building_id=act.building_id),
-        answers=(await session.exec(select(Answer).where(Answer.visit_id == act.visit_id))).all(),
-        # A phone whose clock runs ahead must not hide the readings of later visits.
-        time=min(act.closed_at, act.received_at),
-    )
+    answers = (await session.exec(select(Answer).where(Answer.visit_id == act.visit_id))).all()
+    await record_checks(session, answers=answers, time=act.checked_at)
+    await record_readings(session, act=act, answers=answers)
+    await track_faults(session, act=act, answers=answers)
+    mark_changed(await get_building(session, actor=actor, building_id=act.building_id))
 
 
 async def decide_act(

@@ -4,14 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import flag_modified
 from sqlmodel import col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from plantroom.buildings.models import Building, Equipment, LastReading
+from plantroom.buildings.models import Building, Equipment
 from plantroom.buildings.schemas import CheckResult, EquipmentInput
-from plantroom.core.models import mark_changed
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.visits.models import Answer
 from plantroom.visits.schemas import AnswerResult
@@ -50,49 +48,15 @@ async def replace_equipment(
     return is_changed or bool(unlisted_units)
 
 
-async def _record_checks(
+async def record_checks(
     session: AsyncSession, *, answers: Sequence[Answer], time: datetime
 ) -> None:
-    checked_ids = {answer.equipment_id for answer in answers}
+    """Update each unit's last check, unless it is later than `time`. N/A is no check."""
+    checked_ids = {
+        answer.equipment_id for answer in answers if answer.result != AnswerResult.NOT_APPLICABLE
+    }
     faulty_ids = {answer.equipment_id for answer in answers if answer.result == AnswerResult.FAULT}
     for unit in await session.exec(select(Equipment).where(col(Equipment.id).in_(checked_ids))):
         if unit.last_checked_at is None or unit.last_checked_at <= time:
             unit.last_checked_at = time
             unit.last_check_result = CheckResult.FAULT if unit.id in faulty_ids else CheckResult.OK
-
-
-async def _record_readings(
-    session: AsyncSession, *, building: Building, answers: Sequence[Answer], time: datetime
-) -> None:
-    rows = [
-        answer.model_dump(include=set(LastReading.model_fields))
-        | {"building_id": building.id, "read_at": time}
-        for answer in answers
-        if answer.reading is not None
-    ]
-    if not rows:
-        return
-    statement = insert(LastReading).values(rows)
-    await session.exec(
-        statement.on_conflict_do_update(
-            constraint="pk_last_readings",
-            set_={
-                name: statement.excluded[name] for name in ("text", "reading", "unit", "read_at")
-            },
-            where=col(LastReading.read_at) <= time,
-        )
-    )
-
-
-async def record_approved_answers(
-    session: AsyncSession, *, building: Building, answers: Sequence[Answer], time: datetime
-) -> None:
-    """Update last checks and last readings, except those of a visit later than `time`."""
-    applicable_answers = [
-        answer
-        for answer in answers
-        if answer.equipment_id is not None and answer.result != AnswerResult.NOT_APPLICABLE
-    ]
-    await _record_checks(session, answers=applicable_answers, time=time)
-    await _record_readings(session, building=building, answers=applicable_answers, time=time)
-    mark_changed(building)

@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -62,21 +61,3 @@ class Equipment(Record, table=True):
     last_check_result: CheckResult | None = Field(
         default=None, sa_type=create_enum_type(CheckResult)
     )
-
-
-class LastReading(TenantModel, table=True):
-    """The newest approved reading of one template item on one unit of equipment."""
-
-    __tablename__ = "last_readings"
-    __table_args__ = (
-        create_foreign_key("building_id", "buildings"),
-        create_foreign_key("equipment_id", "equipment"),
-    )
-
-    building_id: UUID = Field(primary_key=True)
-    equipment_id: UUID = Field(primary_key=True)
-    item_id: UUID = Field(primary_key=True)
-    text: str
-    reading: Decimal
-    unit: str | None
-    read_at: datetime

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -77,11 +77,21 @@ class LastCheckRead(ResponseModel):
     result: CheckResult
 
 
+class MonthlyUseRead(ResponseModel):
+    month: date = Field(description="The month's first day, in the company's time zone.")
+    use: DecimalString
+
+
 class LastReadingRead(ResponseModel):
     text: str
     reading: DecimalString
     unit: str | None
     read_at: datetime
+    cumulative: bool
+    replaced: bool = Field(description="The meter has been replaced since this reading.")
+    replacement_times: list[datetime] = Field(description="Oldest first.")
+    usual_daily_use: DecimalString | None = Field(description="Of the meter installed now.")
+    monthly_use: list[MonthlyUseRead] = Field(description="Of that meter too, oldest first.")
 
 
 class EquipmentRead(ResponseModel):
@@ -95,12 +105,30 @@ class EquipmentRead(ResponseModel):
     last_readings: dict[str, LastReadingRead] = Field(description="Keyed by template item ID.")
 
 
+class FaultRead(ResponseModel):
+    """An open fault. `visitId`, the comment and the photos are those of its latest report."""
+
+    id: UUID
+    equipment_id: UUID | None
+    equipment_kind: EquipmentKind
+    equipment_label: str | None
+    item_id: UUID
+    text: str
+    comment: str
+    photo_keys: list[str]
+    visit_id: UUID
+    opened_at: datetime
+    follow_up_job_id: UUID | None
+    follow_up_job_number: int | None
+
+
 class ClientBuildingRead(ResponseModel):
     id: UUID
     name: str
     address: str
     archived: bool
     equipment: list[EquipmentRead]
+    open_faults: list[FaultRead] = Field(description="Oldest first.")
 
 
 class BuildingRead(ClientBuildingRead):

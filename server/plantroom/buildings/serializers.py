@@ -1,15 +1,18 @@
 from collections.abc import Sequence
 
+from sqlalchemy.orm import class_mapper, defer
 from sqlmodel import col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
-from plantroom.buildings.models import Building, BuildingLink, Equipment, LastReading, LinkKind
+from plantroom.buildings.models import Building, BuildingLink, Equipment, LinkKind
 from plantroom.buildings.schemas import BuildingRead, ClientBuildingRead, EquipmentRead
 from plantroom.core.records import create_response, load_children
+from plantroom.faults.models import Fault
+from plantroom.meters.models import ReadingSeries
 
 
-def _serialize_equipment(unit: Equipment, readings: list[LastReading]) -> EquipmentRead:
+def _serialize_equipment(unit: Equipment, readings: list[ReadingSeries]) -> EquipmentRead:
     last_check = {"checked_at": unit.last_checked_at, "result": unit.last_check_result}
     return create_response(
         EquipmentRead,
@@ -29,9 +32,18 @@ async def serialize_buildings(
         parent_column="building_id",
         parent_ids=ids,
     )
+    without_samples = defer(class_mapper(ReadingSeries).attrs.samples.class_attribute)
     readings = await load_children(
         session,
-        select(LastReading).order_by(col(LastReading.item_id)),
+        select(ReadingSeries).options(without_samples).order_by(col(ReadingSeries.item_id)),
+        parent_column="building_id",
+        parent_ids=ids,
+    )
+    faults = await load_children(
+        session,
+        select(Fault)
+        .where(col(Fault.closed_at).is_(None))
+        .order_by(col(Fault.opened_at), col(Fault.id)),
         parent_column="building_id",
         parent_ids=ids,
     )
@@ -48,6 +60,7 @@ async def serialize_buildings(
             equipment=[
                 _serialize_equipment(unit, readings[building.id]) for unit in equipment[building.id]
             ],
+            open_faults=faults[building.id],
             manager_user_ids=[
                 link.user_id for link in links[building.id] if link.kind == LinkKind.MANAGER
             ],

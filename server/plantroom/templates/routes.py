@@ -13,7 +13,8 @@ router = create_router("templates")
 async def create_template(
     actor: ManagerActor, session: WriteSession, body: TemplateCreate
 ) -> TemplateRead:
-    return TemplateRead.model_validate(service.create_template(session, actor=actor, body=body))
+    template = await service.create_template(session, actor=actor, body=body)
+    return TemplateRead.model_validate(template)
 
 
 @router.patch("/templates/{id}")

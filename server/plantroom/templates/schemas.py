@@ -1,3 +1,4 @@
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -7,9 +8,11 @@ from plantroom import limits
 from plantroom.buildings.schemas import EquipmentKind
 from plantroom.core.schemas import (
     OMITTED,
+    DecimalString,
     ItemText,
     Name,
     OptionalUnit,
+    Reading,
     RequestModel,
     ResponseModel,
     UpdateModel,
@@ -21,12 +24,17 @@ from plantroom.errors import FieldErrorCode
 
 class TemplateItemInput(RequestModel):
     id: UUID | None = Field(
-        default=None, description="Absent for a new item. Last readings are keyed by it."
+        default=None,
+        description="Readings and open faults are keyed by it. An item without one takes the ID of"
+        " the same item in another template, or else a new ID.",
     )
     equipment_kind: EquipmentKind
     text: ItemText
     needs_reading: bool = False
     unit: OptionalUnit = Field(default=None, validate_default=True)
+    cumulative: bool = Field(default=False, description="The reading is a meter's running total.")
+    expected_min: Reading | None = None
+    expected_max: Reading | None = None
 
     @field_validator("unit")
     @classmethod
@@ -36,6 +44,20 @@ class TemplateItemInput(RequestModel):
         if unit is None:
             raise create_field_error(FieldErrorCode.REQUIRED, "needsReading requires a unit")
         return unit
+
+    @field_validator("cumulative")
+    @classmethod
+    def validate_cumulative(cls, cumulative: bool, info: ValidationInfo) -> bool:
+        return cumulative and bool(info.data.get("needs_reading"))
+
+    @field_validator("expected_min", "expected_max")
+    @classmethod
+    def validate_bound(cls, bound: Decimal | None, info: ValidationInfo) -> Decimal | None:
+        if bound is None or not info.data.get("needs_reading"):
+            return None
+        if bound < (info.data.get("expected_min") or 0):
+            raise create_field_error(FieldErrorCode.TOO_SMALL, "expectedMax is below expectedMin")
+        return bound
 
 
 def _validate_item_ids(items: list[TemplateItemInput]) -> list[TemplateItemInput]:
@@ -66,6 +88,9 @@ class TemplateItemRead(ResponseModel):
     text: str
     needs_reading: bool
     unit: str | None
+    cumulative: bool
+    expected_min: DecimalString | None
+    expected_max: DecimalString | None
 
 
 class TemplateRead(ResponseModel):

@@ -1,8 +1,8 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
@@ -13,19 +13,44 @@ from plantroom.jobs.visibility import select_visible_jobs
 from plantroom.plans.models import RecurringJobPlan
 from plantroom.plans.visibility import select_visible_plans
 from plantroom.sync.removals import add_removal
+from plantroom.templates.identity import assign_item_ids
 from plantroom.templates.models import Template
-from plantroom.templates.schemas import TemplateCreate, TemplateItemInput, TemplateUpdate
+from plantroom.templates.schemas import (
+    TemplateCreate,
+    TemplateItemInput,
+    TemplateItemRead,
+    TemplateUpdate,
+)
 from plantroom.templates.visibility import select_visible_templates
 
 
-def create_stored_items(items: Iterable[TemplateItemInput]) -> list[dict[str, Any]]:
-    return [item.model_dump(mode="json") | {"id": str(item.id or uuid4())} for item in items]
+def create_stored_items(
+    items: Sequence[TemplateItemInput], *, known_items: Sequence[TemplateItemRead] = ()
+) -> list[dict[str, Any]]:
+    ids = assign_item_ids(items, known_items=known_items)
+    return [
+        item.model_dump(mode="json") | {"id": str(item_id)}
+        for item, item_id in zip(items, ids, strict=True)
+    ]
 
 
-def create_template(session: AsyncSession, *, actor: Actor, body: TemplateCreate) -> Template:
-    template = Template(
-        company_id=actor.company_id, name=body.name, items=create_stored_items(body.items)
+async def _list_known_items(session: AsyncSession, *, actor: Actor) -> list[TemplateItemRead]:
+    """Deleted templates count, last, since their readings and faults remain."""
+    statement = (
+        select(Template)
+        .where(Template.company_id == actor.company_id)
+        .order_by(col(Template.deleted), col(Template.revision), col(Template.id))
     )
+    templates = await session.exec(statement)
+    return [
+        TemplateItemRead.model_validate(item) for template in templates for item in template.items
+    ]
+
+
+async def create_template(session: AsyncSession, *, actor: Actor, body: TemplateCreate) -> Template:
+    known_items = await _list_known_items(session, actor=actor)
+    items = create_stored_items(body.items, known_items=known_items)
+    template = Template(company_id=actor.company_id, name=body.name, items=items)
     session.add(template)
     return template
 
@@ -37,7 +62,8 @@ async def update_template(
     require_version(template, body.version)
     changes = body.get_changes()
     if "items" in changes:
-        changes["items"] = create_stored_items(body.items)
+        known_items = await _list_known_items(session, actor=actor)
+        changes["items"] = create_stored_items(body.items, known_items=known_items)
     apply_changes(template, changes)
     return template
 

@@ -21,13 +21,18 @@ def create_starter_templates(*, company_id: UUID, language: Language) -> list[Te
             company_id=company_id,
             name=group["name"][language],
             items=create_stored_items(
-                TemplateItemInput(
-                    equipment_kind=kind,
-                    text=item[language],
-                    needs_reading="unit" in item,
-                    unit=item.get("unit"),
-                )
-                for item in group["items"]
+                [
+                    TemplateItemInput(
+                        equipment_kind=kind,
+                        text=item[language],
+                        needs_reading="unit" in item,
+                        unit=item.get("unit"),
+                        cumulative=item.get("cumulative", False),
+                        expected_min=item.get("min"),
+                        expected_max=item.get("max"),
+                    )
+                    for item in group["items"]
+                ]
             ),
         )
         for kind, group in source["kinds"].items()

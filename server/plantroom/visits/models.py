@@ -1,7 +1,9 @@
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from plantroom.buildings.schemas import EquipmentKind
@@ -57,6 +59,12 @@ class Answer(VisitRow, table=True):
     result: AnswerResult = Field(sa_type=create_enum_type(AnswerResult))
     reading: Decimal | None
     comment: str
+    cumulative: bool
+    meter_replaced: bool
+    # `ReadingWarning` objects
+    warnings: list[dict[str, Any]] = Field(sa_type=JSONB)
+    # Keys of the visit's photos
+    photo_keys: list[str] = Field(sa_type=JSONB)
 
 
 class Material(VisitRow, table=True):

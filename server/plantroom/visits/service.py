@@ -52,8 +52,12 @@ async def _require_building_equipment(
 
 def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCreate) -> None:
     session.add(visit)
+    answers = [
+        dict(answer) | answer.model_dump(mode="json", include={"warnings"})
+        for answer in body.answers
+    ]
     for model, items in (
-        (Answer, body.answers),
+        (Answer, answers),
         (Material, body.materials),
         (VisitPhoto, body.photos),
     ):
@@ -74,6 +78,7 @@ def _create_act(*, job: Job, visit: Visit, body: VisitCreate) -> Act:
         started_at=visit.started_at,
         closed_at=visit.closed_at,
         fault_count=sum(answer.result == AnswerResult.FAULT for answer in body.answers),
+        warning_count=sum(bool(answer.warnings) for answer in body.answers),
         material_count=len(body.materials),
         photo_count=len(body.photos),
         **body.act.model_dump(exclude={"signature_png"}),

@@ -316,37 +316,6 @@ def upgrade() -> None:
         op.f("ix_jobs_company_id_window_time"), "jobs", ["company_id", "window_time"], unique=False
     )
     op.create_table(
-        "last_readings",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("building_id", sa.Uuid(), nullable=False),
-        sa.Column("equipment_id", sa.Uuid(), nullable=False),
-        sa.Column("item_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.String(), nullable=False),
-        sa.Column("reading", sa.Numeric(), nullable=False),
-        sa.Column("unit", sa.String(), nullable=True),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_last_readings_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "equipment_id"],
-            ["equipment.company_id", "equipment.id"],
-            name=op.f("fk_last_readings_company_id_equipment_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_last_readings_company_id")
-        ),
-        sa.PrimaryKeyConstraint(
-            "company_id", "building_id", "equipment_id", "item_id", name=op.f("pk_last_readings")
-        ),
-    )
-    op.create_table(
         "media_files",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
@@ -826,7 +795,6 @@ def upgrade() -> None:
         "job_events",
         "job_photos",
         "jobs",
-        "last_readings",
         "materials",
         "media_files",
         "notices",
