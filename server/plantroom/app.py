@@ -19,6 +19,7 @@ from plantroom.departments.routes import router as departments_router
 from plantroom.dispatch.routes import router as dispatch_router
 from plantroom.faults.routes import router as faults_router
 from plantroom.health.routes import router as health_router
+from plantroom.imports.routes import router as imports_router
 from plantroom.job_history.routes import router as job_history_router
 from plantroom.jobs.routes import router as jobs_router
 from plantroom.live.listener import RevisionListener
@@ -48,6 +49,7 @@ ROUTERS = [
     dispatch_router,
     faults_router,
     health_router,
+    imports_router,
     job_history_router,
     jobs_router,
     live_router,

@@ -84,12 +84,14 @@ async def get_idempotent_session(
     key: Annotated[str | None, Header(alias="Idempotency-Key", pattern="^[!-~]{1,200}$")] = None,
 ) -> AsyncSession:
     if key is not None:
+        # With the query, so that the response of a dry run is never replayed for the real write
+        target = b"?".join(filter(None, [request.scope["raw_path"], request.scope["query_string"]]))
         request.state.idempotency_record = await claim_idempotency_key(
             session,
             company_id=actor.company_id,
             user_id=actor.id,
             key=key,
-            request_line=f"{request.method} {request.scope['raw_path'].decode('latin-1')}",
+            request_line=f"{request.method} {target.decode('latin-1')}",
         )
     return session
 

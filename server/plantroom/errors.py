@@ -51,6 +51,13 @@ class ErrorCode(StrEnum):
     MEDIA_EMPTY = auto()
     MEDIA_UNSUPPORTED = auto()
     IMAGE_TOO_LARGE = auto()
+    IMPORT_EMPTY = auto()
+    IMPORT_UNREADABLE = auto()
+    IMPORT_OLD_FORMAT = auto()
+    IMPORT_TOO_LARGE = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_ENCODING_REQUIRED = auto()
+    IMPORT_ROWS_INVALID = auto()
     TOO_MANY_ATTEMPTS = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
@@ -130,6 +137,13 @@ _CODES_BY_STATUS = {
         ErrorCode.MEDIA_EMPTY,
         ErrorCode.MEDIA_UNSUPPORTED,
         ErrorCode.IMAGE_TOO_LARGE,
+        ErrorCode.IMPORT_EMPTY,
+        ErrorCode.IMPORT_UNREADABLE,
+        ErrorCode.IMPORT_OLD_FORMAT,
+        ErrorCode.IMPORT_TOO_LARGE,
+        ErrorCode.IMPORT_TOO_MANY_ROWS,
+        ErrorCode.IMPORT_ENCODING_REQUIRED,
+        ErrorCode.IMPORT_ROWS_INVALID,
     ],
     429: [ErrorCode.TOO_MANY_ATTEMPTS],
     500: [ErrorCode.INTERNAL_ERROR],

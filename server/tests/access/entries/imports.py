@@ -1,0 +1,9 @@
+from tests.access.matrix import MANAGERS, Entry
+
+FILES = {"file": ("buildings.csv", b"name,address\nBirch Residences,31 Mill Road\n")}
+
+ENTRIES = [
+    Entry("POST /imports/buildings", MANAGERS, files=FILES),
+    Entry("POST /imports/buildings", MANAGERS, query={"dryRun": "true"}, files=FILES),
+    Entry("GET /imports/buildings/template", MANAGERS),
+]
