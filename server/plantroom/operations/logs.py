@@ -8,7 +8,7 @@ import logging
 import os
 import sys
 import traceback
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 import psycopg
 import structlog
@@ -43,20 +43,20 @@ def _is_application_record(record: logging.LogRecord) -> bool:
     return record.name.partition(".")[0] == _APPLICATION_LOGGER
 
 
-def _format_message(record: logging.LogRecord) -> str:
+def _format_message(record: logging.LogRecord, positional_arguments: Iterable[object]) -> str:
     if not _is_application_record(record):
         # asyncio appends the repr of an exception to its first line.
         return str(record.msg).strip().partition("\n")[0]
     arguments = tuple(
         _describe_causes(argument) if isinstance(argument, BaseException) else argument
-        for argument in record.args or ()
+        for argument in positional_arguments
     )
     return str(record.msg) % arguments if arguments else str(record.msg)
 
 
 def _redact_record(logger: logging.Logger, method_name: str, event: EventDict) -> EventDict:
     record: logging.LogRecord = event["_record"]
-    event["event"] = _format_message(record)
+    event["event"] = _format_message(record, event.pop("positional_args", ()))
     if _is_application_record(record):
         structlog.stdlib.ExtraAdder()(logger, method_name, event)
     _, error, error_traceback = event.pop("exc_info", None) or (None, None, None)
@@ -79,6 +79,7 @@ def create_log_formatter() -> logging.Formatter:
             _redact_record,
         ],
         processor=structlog.processors.JSONRenderer(),
+        pass_foreign_args=True,
     )
 
 
