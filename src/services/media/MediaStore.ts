@@ -27,6 +27,8 @@ interface MediaStoreOptions {
 export class MediaStore {
   private readonly directoryPath: string;
   private readonly pendingDownloads = new Map<string, Promise<void>>();
+  /** A form or a visit may still be about to name these files. */
+  private readonly addedKeys = new Set<string>();
 
   constructor(private readonly options: MediaStoreOptions) {
     this.directoryPath = `users/${options.userId}/media`;
@@ -38,6 +40,7 @@ export class MediaStore {
     extension: MediaExtension,
   ): Promise<string> {
     const remoteKey = `${createId()}.${extension}`;
+    this.addedKeys.add(remoteKey);
     await this.options.files.moveIn(file, this.getPath(remoteKey));
     return remoteKey;
   }
@@ -85,6 +88,7 @@ export class MediaStore {
     }
   }
 
+  /** Never removes a file that was added through this instance. */
   async removeFiles(options: {
     exceptKeys: ReadonlySet<string>;
     modifiedBefore?: Date;
@@ -92,7 +96,9 @@ export class MediaStore {
     const { exceptKeys, modifiedBefore } = options;
     for (const file of await this.options.files.list(this.directoryPath)) {
       const isRecent = modifiedBefore && file.modifiedAt >= modifiedBefore;
-      if (!isRecent && !exceptKeys.has(file.name)) {
+      const isInUse =
+        exceptKeys.has(file.name) || this.addedKeys.has(file.name);
+      if (!isRecent && !isInUse) {
         await this.options.files.remove(this.getPath(file.name));
       }
     }

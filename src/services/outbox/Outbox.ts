@@ -233,8 +233,10 @@ export class Outbox {
     refusal: ApiError,
   ): Promise<void> {
     const { store, syncCache } = this.options;
-    // Stored first, so that the refusal survives if the form stops waiting.
-    await store.update(item.id, { state: 'failed', errorCode: refusal.code });
+    if (!item.isDiscardable) {
+      // Stored first, so that the refusal survives if the form stops waiting.
+      await store.update(item.id, { state: 'failed', errorCode: refusal.code });
+    }
     const listener = this.outcomeListeners.get(item.id);
     listener?.({ refusal });
     if (listener || item.isDiscardable) {

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/ApiError';
 import type { WriteSender } from '../api/writeRequest';
 import type { MediaStore } from '../media/MediaStore';
+import { logFailure } from '../runtime/logFailure';
 import type { OutboxStore } from './OutboxStore';
 import type { OutboxItem } from './types';
 
@@ -42,7 +43,10 @@ async function uploadFile(
 ): Promise<void> {
   await media.upload(key);
   const uploadedKeys = store.getItem(itemId)?.uploadedMediaKeys ?? [];
-  await store.update(itemId, {
-    uploadedMediaKeys: [...new Set([...uploadedKeys, key])],
-  });
+  // Progress only avoids a second upload, so full storage must not stop the item.
+  await store
+    .update(itemId, {
+      uploadedMediaKeys: [...new Set([...uploadedKeys, key])],
+    })
+    .catch(logFailure('upload progress write'));
 }

@@ -94,6 +94,10 @@ export class SyncEngine {
     do {
       const position = this.fullDownload ?? this.options.cache.position;
       page = await this.options.fetchPage(position?.cursor);
+      // A write after sign-out would store a checkpoint without its other chunks.
+      if (this.isStopped) {
+        throw new ApiError({ code: 'signed_out', message: 'sync was stopped' });
+      }
       await this.storePage(page);
     } while (page.hasMore);
     return page.epoch;

@@ -148,6 +148,8 @@ export class Workspace {
   /** Keeps drafts, the outbox and their files for this user's next sign-in. */
   async removeDownloadedData(): Promise<void> {
     await this.cache.removeStoredData();
+    // After the cache, whose removal makes room for an edit that did not fit.
+    await this.drafts.flush();
     await this.transientFiles.removeAllFiles();
     await this.media.removeFiles({
       exceptKeys: new Set(this.listUnsentMediaKeys()),
