@@ -31,6 +31,8 @@ from plantroom.notices.routes import router as notices_router
 from plantroom.operations.request_log import RequestLogMiddleware
 from plantroom.plans.routes import router as plans_router
 from plantroom.quotes.routes import router as quotes_router
+from plantroom.reports.routes import router as reports_router
+from plantroom.reports.xlsx_stream import XLSX_CONTENT_TYPE
 from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
 from plantroom.sync.routes import router as sync_router
@@ -58,6 +60,7 @@ ROUTERS = [
     notices_router,
     plans_router,
     quotes_router,
+    reports_router,
     schedule_router,
     sync_router,
     templates_router,
@@ -105,7 +108,11 @@ def create_app(settings: Settings) -> FastAPI:
     app.add_middleware(
         GZipMiddleware,
         compresslevel=4,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+        exclude_content_types=(
+            *DEFAULT_EXCLUDED_CONTENT_TYPES,
+            "application/pdf",
+            XLSX_CONTENT_TYPE,
+        ),
     )
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -20,6 +20,7 @@ class Fault(Record, table=True):
         create_foreign_key("follow_up_job_id", "jobs"),
         create_foreign_key("closed_by_id", "users"),
         create_index("building_id", "closed_at"),
+        create_index("closed_at"),
         Index("ix_faults_open", "company_id", "building_id", postgresql_where="closed_at IS NULL"),
     )
 

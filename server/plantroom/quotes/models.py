@@ -25,6 +25,7 @@ class Quote(Versioned, Record, table=True):
         create_foreign_key("job_id", "jobs"),
         create_foreign_key("decided_by", "users"),
         create_index("job_id", "created_at"),
+        create_index("decided_at"),
         Index(
             "ix_quotes_one_pending",
             "company_id",
