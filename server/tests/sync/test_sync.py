@@ -1,7 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import text
 from typer.testing import CliRunner
 
 from plantroom import limits
@@ -11,6 +13,7 @@ from plantroom.sync.schemas import SyncChanges
 from plantroom.sync.service import WINDOW_LENGTH
 from tests.support.api import get_body, get_ids, run_concurrently
 from tests.support.cache import SyncCache, create_synced_cache, download_records
+from tests.support.processes import wait_until
 from tests.support.queries import count_queries
 from tests.support.visits import submit_visit, upload_photo
 
@@ -18,6 +21,19 @@ from tests.support.visits import submit_visit, upload_photo
 @pytest.fixture
 def _small_pages(monkeypatch):
     monkeypatch.setattr(limits, "SYNC_PAGE_SIZE", 2)
+
+
+def _wait_for_blocked_transactions(connection, *, expected_count):
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+
+    def are_blocked():
+        connection.execute(text("SELECT pg_stat_clear_snapshot()"))
+        return connection.scalar(statement) == expected_count
+
+    wait_until(are_blocked)
 
 
 def test_every_field_of_sync_changes_has_a_collection():
@@ -185,6 +201,35 @@ def test_record_changed_between_pages_arrives(workspace, admin):
     get_body(admin.patch("/company", {"version": 1, "name": "Renamed"}))
 
     assert cache.fetch_all_pages()["companies"][workspace.company_id]["name"] == "Renamed"
+
+
+@pytest.mark.usefixtures("_small_pages")
+def test_slow_transaction_and_a_later_one_both_arrive_across_pages(
+    workspace, admin, building, connection
+):
+    cache = SyncCache(admin)
+    # Holding the building's row stalls its edit after it has taken a revision.
+    connection.execute(
+        text("SELECT 1 FROM buildings WHERE id = :id FOR UPDATE"), {"id": building["id"]}
+    )
+    with ThreadPoolExecutor() as executor:
+        slow_write = executor.submit(
+            admin.patch,
+            f"/buildings/{building['id']}",
+            {"version": building["version"], "name": "Slow"},
+        )
+        _wait_for_blocked_transactions(connection, expected_count=1)
+        later_write = executor.submit(admin.patch, "/company", {"version": 1, "name": "Later"})
+        _wait_for_blocked_transactions(connection, expected_count=2)
+        cache.fetch_page()
+        connection.rollback()
+    get_body(slow_write.result())
+    get_body(later_write.result())
+
+    records = cache.fetch_all_pages()
+
+    assert records["buildings"][building["id"]]["name"] == "Slow"
+    assert records["companies"][workspace.company_id]["name"] == "Later"
 
 
 @pytest.mark.usefixtures("_small_pages")
