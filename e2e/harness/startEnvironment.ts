@@ -22,10 +22,11 @@ async function startApi(
   cleanups: Cleanup[],
 ): Promise<string> {
   cleanups.push(() => runPythonModule(['dev', 'drop']));
-  await runPythonModule(
-    hasDemoData ? ['dev', 'prepare'] : ['prepare_empty_database'],
-    { PYTHONPATH: __dirname },
-  );
+  await runPythonModule([
+    'dev',
+    'prepare',
+    hasDemoData ? '--demo-data' : '--no-demo-data',
+  ]);
   return startApiProcess(cleanups);
 }
 

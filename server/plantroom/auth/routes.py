@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import Request
+from fastapi import Depends, Request
 
 from plantroom.auth import recovery, service
 from plantroom.auth.schemas import (
@@ -74,7 +74,12 @@ async def reset_password(
     )
 
 
-@router.post("/auth/password")
+async def _count_password_change(actor: AnyActor, session: OwnerSession) -> None:
+    await service.count_password_change(session, actor=actor)
+
+
+# The count commits, so it must precede the claim of the idempotency key.
+@router.post("/auth/password", dependencies=[Depends(_count_password_change)])
 async def change_password(
     actor: AnyActor, session: UnlockedWriteSession, body: PasswordChange
 ) -> Acknowledgement:

@@ -130,6 +130,18 @@ async def set_password(
     await revoke_sessions(session, user_id=user.id, except_session_id=actor.session_id)
 
 
+async def count_password_change(session: AsyncSession, *, actor: Actor) -> None:
+    """Stop the holder of a stolen token from guessing the password. Call it before any write."""
+    # Only the owner can reach the counters, and the tenant role ends with the transaction.
+    await session.rollback()
+    await count_attempt(
+        session,
+        key=f"password change user {actor.id}",
+        max_attempts=limits.MAX_LOGIN_ATTEMPTS_PER_ACCOUNT,
+    )
+    await enter_company(session, actor.company_id)
+
+
 async def change_password(session: AsyncSession, *, actor: Actor, body: PasswordChange) -> None:
     password_hash = await session.scalar(select(User.password_hash).where(User.id == actor.id))
     if not await verify_password(body.current_password, password_hash):

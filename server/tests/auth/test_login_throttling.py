@@ -85,3 +85,14 @@ def test_successful_logins_do_not_count_against_the_address(client, admin, monke
     monkeypatch.setattr(limits, "MAX_LOGIN_ATTEMPTS_PER_ADDRESS", 3)
 
     assert [log_in(client, admin.email).status_code for _ in range(5)] == [200] * 5
+
+
+def test_wrong_current_passwords_block_the_password_change(admin):
+    def change_password(current_password):
+        body = {"currentPassword": current_password, "newPassword": "another-password"}
+        return admin.post("/auth/password", body, idempotency_key="change")
+
+    for _ in range(MAX_ATTEMPTS):
+        assert change_password("wrong").json()["fields"] == {"currentPassword": "wrong_password"}
+
+    assert get_error(change_password(PASSWORD)) == (429, "too_many_attempts")
