@@ -5,7 +5,7 @@ from datetime import timedelta
 from threading import Thread
 
 from celery import Celery
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 
 from plantroom.core.clock import get_current_time
 from plantroom.core.database import create_database_engine
@@ -52,7 +52,6 @@ def _register_task(
 def run_worker(settings: Settings, mailer: Mailer) -> None:
     app = Celery("plantroom")
     app.conf.update(
-        beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_enable_remote_control=False,
@@ -64,8 +63,10 @@ def run_worker(settings: Settings, mailer: Mailer) -> None:
     for task, interval in INTERVAL_BY_TASK.items():
         _register_task(app, task, interval, settings=settings, mailer=mailer)
 
+    # The default scheduler would persist its state in the working directory.
+    beat = Service(app, scheduler_cls=Scheduler)
     # Threads, since a forked process would share the broker's open database connections.
-    Thread(target=Service(app).start, name="beat", daemon=True).start()
+    Thread(target=beat.start, name="beat", daemon=True).start()
     app.Worker(
         pool_cls="threads",
         concurrency=len(INTERVAL_BY_TASK),
