@@ -28,7 +28,6 @@ export function useActDecision(act: ActListing) {
   const isManager = useIsManager();
   const storedDecision = findQueuedDecision(useOutboxItems(), act.id);
   const sheet = useDisclosure();
-  // The form outlives the sheet, so that closing the sheet keeps the reason.
   const form = useForm({
     resolver: yupResolver(reasonSchema),
     defaultValues: { reason: '' },
@@ -83,6 +82,7 @@ export function useActDecision(act: ActListing) {
 
     handleSheetClose(): void {
       sheet.close();
+      form.reset();
       if (isSubmittedRef.current) {
         isSubmittedRef.current = false;
         leaveScreen();

@@ -5,6 +5,7 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { type DecimalRules, parseDecimal } from '@/shared/utils/decimal';
 import { useTheme } from '@/theme';
 
+import { useDismissGuard } from '../sheets/useDismissGuard';
 import { Text } from '../ui';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
@@ -64,6 +65,7 @@ export function DecimalField<Values extends FieldValues>({
   ...inputProps
 }: TextFieldProps<Values> & DecimalProps) {
   const { field, fieldState } = useController({ control, name });
+  useDismissGuard(fieldState.isDirty);
   return (
     <FieldFrame
       label={inputProps.label}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDismissGuard } from '../sheets/useDismissGuard';
 import { IconButton } from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
@@ -17,6 +18,7 @@ export function TextField<Values extends FieldValues>({
   ...inputProps
 }: TextFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
+  useDismissGuard(fieldState.isDirty);
   return (
     <FieldFrame
       label={inputProps.label}

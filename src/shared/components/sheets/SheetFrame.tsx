@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, {
@@ -9,6 +9,7 @@ import ActionSheet, {
 import { useTheme } from '@/theme';
 
 import { Text, TextButton } from '../ui';
+import { type DismissGuard, DismissGuardContext } from './DismissGuardContext';
 
 // The library reports the close before its native modal is dismissed, and iOS
 // cannot present a picker or another modal until then.
@@ -23,7 +24,7 @@ export interface SheetProps {
   hasBackButton?: boolean;
   /** Set it to false when `children` scroll by themselves. */
   isScrollable?: boolean;
-  /** Set it to false to ignore swipes and backdrop taps, which would lose input. */
+  /** Set it to false to ignore swipes, and backdrop taps with no edited text. */
   isDismissible?: boolean;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
@@ -46,6 +47,7 @@ export function SheetFrame({
   const { tw, colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   const onCloseRef = useRef(onClose);
+  const [dismissGuards] = useState(() => new Set<DismissGuard>());
 
   useEffect(() => {
     onCloseRef.current = onClose;
@@ -58,6 +60,21 @@ export function SheetFrame({
       sheetRef.current.hide();
     }
   }, [isOpen]);
+
+  // The library memoises this callback, so it must not read props or state values.
+  function handleCloseRequest(): boolean {
+    const [guard] = dismissGuards;
+    guard?.().then(isConfirmed => {
+      if (isConfirmed) {
+        sheetRef.current?.hide();
+      }
+    });
+    return guard === undefined;
+  }
+
+  const content = (
+    <DismissGuardContext value={dismissGuards}>{children}</DismissGuardContext>
+  );
 
   const header = (
     <View style={tw`gap-0.5 pt-3`}>
@@ -83,6 +100,7 @@ export function SheetFrame({
       onClose={() =>
         setTimeout(() => onCloseRef.current(), MODAL_DISMISS_DELAY_MS)
       }
+      onRequestClose={handleCloseRequest}
       gestureEnabled={isScrollable && isDismissible}
       closeOnTouchBackdrop={isDismissible}
       headerAlwaysVisible
@@ -100,12 +118,12 @@ export function SheetFrame({
           contentContainerStyle={tw`gap-3 px-4 pb-4`}
         >
           {header}
-          {children}
+          {content}
         </ScrollView>
       ) : (
         <View style={tw`shrink gap-3 px-4 pb-4`}>
           {header}
-          {children}
+          {content}
         </View>
       )}
       {footer ? <View style={tw`gap-2 px-4 pb-4`}>{footer}</View> : null}
