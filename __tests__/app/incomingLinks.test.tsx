@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../support/renderApp';
+import { openMoreTab } from '../support/renderInWorkspace';
+import { fillField, pressButton } from '../support/userActions';
 
 function pressNotification(device, link) {
   return act(async () =>
@@ -37,4 +39,22 @@ it('says so when a link names no screen', async () => {
   await pressNotification(device, 'plantroom://unknown/screen');
 
   expect(await screen.findByText('This is no longer available.')).toBeTruthy();
+});
+
+it('does not open the starting link again after another sign-in', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('plantroom://uploads');
+  const { user } = await renderApp();
+  await screen.findByRole('button', { name: 'Send now' });
+  await pressButton('Back');
+  await openMoreTab();
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  await fillField('Work email', user.email);
+  await fillField('Password', 'any password');
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('More')).toBeOnTheScreen();
+  expect(screen.queryByText('Send now')).not.toBeOnTheScreen();
 });

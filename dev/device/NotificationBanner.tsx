@@ -15,6 +15,9 @@ export function NotificationBanner({ push }: NotificationBannerProps) {
   useEffect(() => push.onMessage(setMessage), [push]);
 
   useEffect(() => {
+    if (message?.event !== 'delivered') {
+      return undefined;
+    }
     const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);

@@ -32,4 +32,5 @@ test('acceptance 6: a reminder arrives an hour before the job, and opens Job Det
   await restartApp(page);
   await page.getByRole('tab', { name: /^Notifications/ }).click();
   await expect(page.getByText('One hour until the agreed time')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mark all' })).toBeHidden();
 });

@@ -141,3 +141,13 @@ it('schedules a reminder although storage is full', async () => {
 
   expect([...device.push.reminders.keys()]).toEqual(['departure-other']);
 });
+
+it('marks a reminder as read when its press started the app', async () => {
+  now = new Date('2027-03-10T09:05:00Z');
+  restartScheduler();
+
+  scheduler.recordPress(REMINDER.id);
+  await reconcile([REMINDER]);
+
+  expect(getFiredReminders()).toMatchObject([{ isRead: true }]);
+});

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useReminderScheduler } from '@/features/reminders';
 import { useDevice } from '@/services/device/DeviceContext';
 import { logFailure } from '@/services/runtime/logFailure';
 import { Observable } from '@/services/runtime/Observable';
@@ -22,6 +23,7 @@ const PendingLinkContext = createContext<Observable<string | null> | null>(
 /** Holds the last link from the system or a notification until it can open. */
 export function IncomingLinkProvider({ children }: PropsWithChildren) {
   const { push } = useDevice();
+  const scheduler = useReminderScheduler();
   const [pendingLink] = useState(() => new Observable<string | null>(null));
 
   useEffect(() => {
@@ -37,8 +39,9 @@ export function IncomingLinkProvider({ children }: PropsWithChildren) {
     const subscription = Linking.addEventListener('url', ({ url }) =>
       receiveLink(url),
     );
-    const unsubscribe = push.onMessage(({ event, payload }) => {
+    const unsubscribe = push.onMessage(({ id, event, payload }) => {
       if (event === 'pressed') {
+        scheduler.recordPress(id);
         receiveLink(payload.link);
       }
     });
@@ -46,7 +49,7 @@ export function IncomingLinkProvider({ children }: PropsWithChildren) {
       subscription.remove();
       unsubscribe();
     };
-  }, [push, pendingLink]);
+  }, [push, scheduler, pendingLink]);
 
   return (
     <PendingLinkContext value={pendingLink}>{children}</PendingLinkContext>

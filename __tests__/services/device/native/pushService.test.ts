@@ -212,6 +212,19 @@ describe('onMessage', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  test('does not repeat the launch press when a later sign-in subscribes', async () => {
+    const service = createService('android');
+    service.native.getInitialNotification.mockResolvedValue({ notification });
+    const { listener } = service.subscribe();
+    await jest.advanceTimersByTimeAsync(0);
+    await service.scheduleReminder();
+
+    service.subscribe();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('reports another press after the ID is scheduled again', async () => {
     const service = createService('ios');
     const { listener } = service.subscribe();

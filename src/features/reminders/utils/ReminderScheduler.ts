@@ -11,6 +11,7 @@ import {
 import {
   advanceLog,
   listValidNotificationIds,
+  markFiredAsRead,
   type ReminderLog,
 } from './reminderLog';
 
@@ -27,6 +28,7 @@ export class ReminderScheduler {
   readonly log = new Observable<ReminderLog | null>(null);
   // Empty after a start, because a force stop drops alarms without a trace.
   private readonly scheduledFingerprints = new Map<string, string>();
+  private readonly pressedIds = new Set<string>();
   private readonly mutex = new Mutex();
 
   constructor(
@@ -46,7 +48,11 @@ export class ReminderScheduler {
       const previousLog = await this.loadLog(userId);
       const now = this.getNow();
       const upcomingReminders = selectUpcomingReminders(reminders, now);
-      const log = advanceLog(previousLog, upcomingReminders, now);
+      const log = markFiredAsRead(
+        advanceLog(previousLog, upcomingReminders, now),
+        ({ id }) => this.pressedIds.has(id),
+      );
+      this.pressedIds.clear();
       await this.cancelAllExcept(listValidNotificationIds(log, reminders, now));
       try {
         await this.storeLog(log);
@@ -57,16 +63,21 @@ export class ReminderScheduler {
     });
   }
 
+  /**
+   * The next `reconcile` marks the reminder as read, because a press that starts
+   * the app precedes the loading of the log.
+   */
+  recordPress(notificationId: string): void {
+    this.pressedIds.add(notificationId);
+  }
+
   markRead(noticeIds: string[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const log = this.log.getValue();
       if (log) {
-        const fired = log.fired.map(reminder =>
-          noticeIds.includes(reminder.noticeId)
-            ? { ...reminder, isRead: true }
-            : reminder,
+        await this.storeLog(
+          markFiredAsRead(log, ({ noticeId }) => noticeIds.includes(noticeId)),
         );
-        await this.storeLog({ ...log, fired });
       }
     });
   }

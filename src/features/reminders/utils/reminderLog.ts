@@ -46,6 +46,16 @@ export function advanceLog(
   return { ...log, scheduled, fired };
 }
 
+export function markFiredAsRead(
+  log: ReminderLog,
+  predicate: (reminder: FiredReminder) => boolean,
+): ReminderLog {
+  const fired = log.fired.map(reminder =>
+    predicate(reminder) ? { ...reminder, isRead: true } : reminder,
+  );
+  return { ...log, fired };
+}
+
 /**
  * Returns the IDs of the notifications that may stay pending. Android can
  * deliver late, so a due reminder stays until its job's agreed time.

@@ -68,7 +68,8 @@ export function observeNotificationEvents(): NotificationEvents {
         listener(message);
       }
       // This needs the activity, which does not exist when the bundle loads.
-      if (Platform.OS === 'android') {
+      // The activity keeps its launch intent, so a later subscriber must not read it.
+      if (Platform.OS === 'android' && listeners.size === 1) {
         handleAndroidLaunchPress().catch(logFailure('getInitialNotification'));
       }
       return () => {
