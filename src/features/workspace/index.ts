@@ -6,6 +6,7 @@ export { PagedList } from './components/PagedList';
 export { QueuedPill } from './components/QueuedPill';
 export { StackScreen } from './components/StackScreen';
 export { TabScreen } from './components/TabScreen';
+export { UnsentRecordRow } from './components/UnsentRecordRow';
 export { ACT_STATUS_TONES } from './constants/actStatuses';
 export {
   AMOUNT_RULES,
@@ -25,4 +26,5 @@ export {
   UnreadNoticeCountContext,
   useUnreadNoticeCount,
 } from './hooks/useUnreadNoticeCount';
-export { getErrorCodeMessage, getErrorMessage } from './utils/errorMessages';
+export { useUnsentItems } from './hooks/useUnsentItems';
+export { getErrorCodeMessage, getErrorMessage, getRefusalMessage } from './utils/errorMessages';

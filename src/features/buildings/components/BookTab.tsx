@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PagedList, useIsManager } from '@/features/workspace';
+import { PagedList, useIsManager, useUnsentItems } from '@/features/workspace';
 import {
   type BookEntry,
   fetchBookPage,
@@ -54,11 +54,15 @@ export function BookTab({ building, header }: BuildingTabProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useIsManager();
+  const unsentItems = useUnsentItems('createBookEntry').filter(item =>
+    item.request.path.includes(building.id),
+  );
   const query = usePagedList(['buildingBook', building.id], (api, cursor) =>
     fetchBookPage(api, building.id, cursor),
   );
   return (
     <PagedList
+      unsentItems={unsentItems}
       header={
         <>
           {header}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenJobCounts } from '@/features/jobs';
 import { CachedList, QueuedPill } from '@/features/workspace';
 import type { Building } from '@/services/api/types';
+import type { OutboxItem } from '@/services/outbox/types';
 import {
   ListRow,
   NoResultsState,
@@ -58,14 +59,19 @@ interface BuildingListProps {
   /** Appears when there is no building to search. */
   empty: ReactElement;
   header?: ReactElement | null;
+  unsentItems?: readonly OutboxItem[];
 }
 
-export function BuildingList({ search, empty, header }: BuildingListProps) {
+export function BuildingList({
+  search,
+  empty,
+  ...listProps
+}: BuildingListProps) {
   const openJobCounts = useOpenJobCounts();
   return (
     <CachedList
+      {...listProps}
       data={search.matches}
-      header={header}
       extraData={openJobCounts}
       keyExtractor={building => building.id}
       renderItem={({ item }) => (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen, useIsManager } from '@/features/workspace';
+import { TabScreen, useIsManager, useUnsentItems } from '@/features/workspace';
 import { EmptyState, SearchField, Segments } from '@/shared/components';
 
 import { BuildingList } from '../components/BuildingList';
@@ -12,6 +12,7 @@ export function BuildingsScreen() {
   const navigation = useNavigation();
   const isManager = useIsManager();
   const { search, isArchived, setIsArchived } = useCompanyBuildings();
+  const unsentItems = useUnsentItems('createBuilding');
   const createAction = isManager
     ? {
         label: t('buildings.form.createTitle'),
@@ -44,6 +45,7 @@ export function BuildingsScreen() {
       }
     >
       <BuildingList
+        unsentItems={isArchived ? [] : unsentItems}
         search={search}
         empty={
           isArchived ? (

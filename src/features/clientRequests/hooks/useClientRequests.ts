@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useVisibleJobs } from '@/features/jobs';
-import { useOutboxItems } from '@/services/workspace/hooks';
+import { useUnsentItems } from '@/features/workspace';
 
 import { selectRequests } from '../utils/requests';
 
@@ -9,8 +9,6 @@ import { selectRequests } from '../utils/requests';
 export function useClientRequests() {
   const jobs = useVisibleJobs();
   const requests = useMemo(() => selectRequests(jobs), [jobs]);
-  const unsentItems = useOutboxItems().filter(
-    item => item.label.action === 'reportProblem',
-  );
+  const unsentItems = useUnsentItems('reportProblem');
   return { requests, unsentItems };
 }

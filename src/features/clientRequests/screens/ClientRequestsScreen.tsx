@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { JobCard } from '@/features/jobs';
-import { CachedList, StackScreen } from '@/features/workspace';
+import { CachedList, StackScreen, UnsentRecordRow } from '@/features/workspace';
 import { EmptyState } from '@/shared/components';
 
 import { ReportProblemButton } from '../components/ReportProblemButton';
-import { UnsentRequestRow } from '../components/UnsentRequestRow';
 import { useClientRequests } from '../hooks/useClientRequests';
 
 export function ClientRequestsScreen() {
@@ -23,7 +22,7 @@ export function ClientRequestsScreen() {
         getItemType={item => ('request' in item ? 'unsent' : 'job')}
         renderItem={({ item }) =>
           'request' in item ? (
-            <UnsentRequestRow item={item} />
+            <UnsentRecordRow item={item} />
           ) : (
             <JobCard job={item} />
           )

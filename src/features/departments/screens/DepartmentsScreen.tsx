@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, QueuedPill, StackScreen } from '@/features/workspace';
+import {
+  CachedList,
+  QueuedPill,
+  StackScreen,
+  useUnsentItems,
+} from '@/features/workspace';
 import { EmptyState, ListRow, RowGroup, Sheet } from '@/shared/components';
 
 import { DepartmentForm } from '../components/DepartmentForm';
@@ -10,6 +15,7 @@ export function DepartmentsScreen() {
   const { t } = useTranslation();
   const { departments, memberCounts, selectedDepartment, sheet, openForm } =
     useDepartmentList();
+  const unsentItems = useUnsentItems('createDepartment');
   const createAction = {
     label: t('departments.createTitle'),
     onPress: () => openForm(),
@@ -21,6 +27,7 @@ export function DepartmentsScreen() {
       fab={departments.length > 0 ? createAction : undefined}
     >
       <CachedList
+        unsentItems={unsentItems}
         data={departments}
         extraData={memberCounts}
         keyExtractor={department => department.id}

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 
 import { useJobVisits } from '@/features/visits';
 import { CachedList, useIsManager } from '@/features/workspace';
+import type { OutboxItem } from '@/services/outbox/types';
 import { InlineMessage, SectionHeader } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { parseDate } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
 import { useJobAssignment } from '../hooks/useJobAssignment';
+import type { JobSelection } from '../hooks/useJobSelection';
 import { useToday } from '../hooks/useToday';
 import type { JobListItem, JobSection } from '../utils/jobSections';
 import { AssigneeSheet } from './AssigneeSheet';
@@ -41,13 +43,16 @@ function JobSectionHeader({ section }: { section: JobSection }) {
 interface JobListProps {
   items: readonly JobListItem[];
   header?: ReactElement | null;
+  unsentItems?: readonly OutboxItem[];
   empty: ReactElement;
   hasAssignees?: boolean;
+  selection?: JobSelection;
 }
 
 export function JobList({
   items,
   hasAssignees = true,
+  selection,
   ...props
 }: JobListProps) {
   const { tw } = useTheme();
@@ -76,6 +81,8 @@ export function JobList({
               visit={visits.get(item.job.id)}
               hasDate={item.hasDate}
               hasAssignee={hasAssignees}
+              isSelected={selection?.selectedIds?.has(item.job.id)}
+              onToggle={selection?.toggleJob}
               onAssign={isManager ? assignment.openSheet : undefined}
             />
           )

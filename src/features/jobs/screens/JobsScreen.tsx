@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/features/workspace';
+import { TabScreen, useUnsentItems } from '@/features/workspace';
 import { EmptyState } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 
@@ -32,6 +32,7 @@ export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { period, setPeriod, items, counts, hasJobs } = useManagerJobs();
+  const unsentItems = useUnsentItems('createJob');
   const hasShortcuts = counts.conflict + counts.overdue + counts.noTime > 0;
 
   function openList(filter: JobFilter): void {
@@ -44,7 +45,7 @@ export function JobsScreen() {
       action={{
         icon: 'magnify',
         label: t('jobs.search'),
-        onPress: () => openList('open'),
+        onPress: () => navigation.navigate('JobSearch'),
       }}
       counts={[
         {
@@ -73,6 +74,7 @@ export function JobsScreen() {
       isScrollable={false}
     >
       <JobList
+        unsentItems={unsentItems}
         // A new period starts at the top of its list.
         key={period.kind}
         items={items}

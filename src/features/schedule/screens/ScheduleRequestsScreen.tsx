@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, StackScreen } from '@/features/workspace';
+import { CachedList, StackScreen, useUnsentItems } from '@/features/workspace';
 import { EmptyState } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
@@ -15,6 +15,7 @@ export function ScheduleRequestsScreen({
   const { t } = useTranslation();
   const requests = useScheduleRequests();
   const actions = useRequestActions();
+  const unsentItems = useUnsentItems('createScheduleRequest');
   return (
     <StackScreen
       title={t('schedule.requests.title')}
@@ -26,6 +27,7 @@ export function ScheduleRequestsScreen({
       isScrollable={false}
     >
       <CachedList
+        unsentItems={unsentItems}
         data={requests}
         keyExtractor={request => request.id}
         renderItem={({ item }) => (

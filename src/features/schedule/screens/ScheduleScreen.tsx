@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, TabScreen } from '@/features/workspace';
+import { CachedList, TabScreen, useUnsentItems } from '@/features/workspace';
 import { NoResultsState } from '@/shared/components';
 
 import { ApprovalSheet } from '../components/ApprovalSheet';
@@ -16,6 +16,11 @@ export function ScheduleScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const screen = useScheduleScreen();
+  const unsentItems = useUnsentItems(
+    'createShift',
+    'copyWeek',
+    'createScheduleRequest',
+  );
   const requestAction = {
     label: t('schedule.requests.new'),
     onPress: () => navigation.navigate('ScheduleRequestForm'),
@@ -29,6 +34,7 @@ export function ScheduleScreen() {
       isScrollable={false}
     >
       <CachedList
+        unsentItems={unsentItems}
         isContinuous={screen.items.length > 0}
         data={screen.items}
         keyExtractor={item => item.id}

@@ -6,6 +6,7 @@ import {
   QueuedPill,
   StackScreen,
   useSortedRecords,
+  useUnsentItems,
 } from '@/features/workspace';
 import type { Template } from '@/services/api/types';
 import {
@@ -52,6 +53,7 @@ export function TemplatesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const templates = useSortedRecords('templates');
+  const unsentItems = useUnsentItems('createTemplate');
   const createAction = {
     label: t('templates.form.createTitle'),
     onPress: () => navigation.navigate('TemplateForm'),
@@ -63,6 +65,7 @@ export function TemplatesScreen() {
       fab={templates.length > 0 ? createAction : undefined}
     >
       <CachedList
+        unsentItems={unsentItems}
         data={templates}
         keyExtractor={template => template.id}
         renderItem={({ item }) => <TemplateRow template={item} />}

@@ -2,7 +2,10 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
+import type { OutboxItem } from '@/services/outbox/types';
 import { useTheme } from '@/theme';
+
+import { UnsentRecordRow } from './UnsentRecordRow';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -10,6 +13,8 @@ export interface ListProps<Item> extends Pick<
 > {
   /** Scrolls with the rows, and stays visible when there are none. */
   header?: ReactElement | null;
+  /** Creations from `useUnsentItems`, which appear above the rows. */
+  unsentItems?: readonly OutboxItem[];
   /** The rows join each other and the toolbar with no gap, as in a table. */
   isContinuous?: boolean;
   /** An `EmptyState` or a `NoResultsState`. */
@@ -33,6 +38,7 @@ function RowGap() {
 
 export function RefreshableList<Item>({
   header,
+  unsentItems = [],
   empty,
   isContinuous = false,
   onRefresh,
@@ -51,7 +57,14 @@ export function RefreshableList<Item>({
     <FlashList
       {...listProps}
       ListHeaderComponent={
-        header ? <View style={tw`gap-2.5 pb-2.5`}>{header}</View> : null
+        header || unsentItems.length > 0 ? (
+          <View style={tw.style('gap-2.5 pb-2.5', isContinuous && 'pt-2.5')}>
+            {header}
+            {unsentItems.map(item => (
+              <UnsentRecordRow key={item.id} item={item} />
+            ))}
+          </View>
+        ) : null
       }
       ListEmptyComponent={empty}
       ItemSeparatorComponent={isContinuous ? undefined : RowGap}

@@ -1,19 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import { getErrorCodeMessage, QueuedPill } from '@/features/workspace';
 import type { OutboxItem } from '@/services/outbox/types';
 import { ListRow, RowGroup } from '@/shared/components';
 
-export function UnsentRequestRow({ item }: { item: OutboxItem }) {
+import { getErrorCodeMessage } from '../utils/errorMessages';
+import { QueuedPill } from './QueuedPill';
+
+/** Stands for a created record that has not reached the server. */
+export function UnsentRecordRow({ item }: { item: OutboxItem }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const refusalCode = item.state === 'failed' ? item.errorCode : null;
   return (
     <RowGroup>
       <ListRow
-        icon="message-alert-outline"
+        icon={refusalCode ? 'alert-circle-outline' : 'cloud-upload-outline'}
         tone={refusalCode ? 'danger' : 'warning'}
         title={item.label.subject}
-        subtitle={refusalCode && getErrorCodeMessage(refusalCode)}
+        subtitle={
+          refusalCode
+            ? getErrorCodeMessage(refusalCode)
+            : t(`writeActions.${item.label.action}`)
+        }
         trailing={<QueuedPill recordId={item.recordId} />}
         onPress={() => navigation.navigate('Uploads')}
       />
