@@ -123,6 +123,13 @@ it('sends a waiting visit on Send now', async () => {
   expect(screen.getByText('Recently sent')).toBeTruthy();
 });
 
+it('explains a visit whose job a restore removed, and offers its PDF', async () => {
+  await openUploads({ item: buildVisitItem({ errorCode: 'not_found' }) });
+
+  expect(await screen.findByText(/The server has lost this job/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeTruthy();
+});
+
 it('shows why a write was refused, and its text without its IDs', async () => {
   await openUploads({ item: buildItem() });
 

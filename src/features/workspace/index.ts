@@ -27,4 +27,8 @@ export {
   useUnreadNoticeCount,
 } from './hooks/useUnreadNoticeCount';
 export { useUnsentItems } from './hooks/useUnsentItems';
-export { getErrorCodeMessage, getErrorMessage, getRefusalMessage } from './utils/errorMessages';
+export {
+  getErrorCodeMessage,
+  getErrorMessage,
+  getRefusalMessage,
+} from './utils/errorMessages';

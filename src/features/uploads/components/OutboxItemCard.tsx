@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorCodeMessage } from '@/features/workspace';
+import { getErrorCodeMessage, getRefusalMessage } from '@/features/workspace';
 import type { OutboxItem } from '@/services/outbox/types';
 import { useObservable } from '@/services/runtime/useObservable';
 import { useSyncStatus, useWorkspace } from '@/services/workspace/hooks';
@@ -97,9 +97,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
       {item.state === 'queued' && <QueuedItemDetails item={item} />}
       {item.state === 'failed' && (
         <>
-          <InlineMessage
-            message={item.errorCode && getErrorCodeMessage(item.errorCode)}
-          />
+          <InlineMessage message={getRefusalMessage(item)} />
           {/* The key resets the buttons' busy state when the row is recycled. */}
           <RefusalActions key={item.id} item={item} />
         </>

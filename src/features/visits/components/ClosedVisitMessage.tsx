@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCodeMessage } from '@/features/workspace';
+import { getRefusalMessage } from '@/features/workspace';
 import { InlineMessage } from '@/shared/components';
 
 import { useVisitItem } from '../hooks/useDraft';
@@ -13,10 +13,7 @@ export function ClosedVisitMessage({ visitId }: { visitId: string }) {
     return null;
   }
   const stateMessage = t(`visits.stateMessages.${item.state}`);
-  const reason =
-    item.state === 'failed' && item.errorCode
-      ? getErrorCodeMessage(item.errorCode)
-      : null;
+  const reason = getRefusalMessage(item);
   return (
     <InlineMessage
       {...CLOSED_STATE_APPEARANCE[item.state]}
