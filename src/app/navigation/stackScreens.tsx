@@ -14,9 +14,15 @@ import {
 } from '@/features/clientRequests';
 import { CompanySettingsScreen } from '@/features/company';
 import { DepartmentsScreen } from '@/features/departments';
-import { JobFormScreen, JobListScreen } from '@/features/jobs';
+import {
+  JobFormScreen,
+  JobHistoryScreen,
+  JobListScreen,
+  JobSearchScreen,
+} from '@/features/jobs';
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
+import { PlanFormScreen, PlansScreen } from '@/features/plans';
 import { QuoteFormScreen } from '@/features/quotes';
 import {
   ScheduleRequestFormScreen,
@@ -71,6 +77,10 @@ export const signedInScreens = (
       component={ClientRequestFormScreen}
     />
     <Stack.Screen name="JobForm" component={JobFormScreen} />
+    <Stack.Screen name="JobSearch" component={JobSearchScreen} />
+    <Stack.Screen name="JobHistory" component={JobHistoryScreen} />
+    <Stack.Screen name="Plans" component={PlansScreen} />
+    <Stack.Screen name="PlanForm" component={PlanFormScreen} />
     <Stack.Screen name="Buildings" component={BuildingsScreen} />
     <Stack.Screen name="MyTable" component={MyTableScreen} />
     <Stack.Screen name="BuildingDetail" component={BuildingDetailScreen} />

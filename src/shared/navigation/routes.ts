@@ -42,12 +42,17 @@ export type RootStackParamList = {
     | { filter: 'open' | 'overdue' | 'noTime' | 'unassigned' | 'conflict' }
     | { assigneeId: string }
     | { buildingId: string };
+  JobSearch: undefined;
+  JobHistory: { jobId: string };
   JobDetail: { jobId: string };
   JobForm: { jobId?: string; buildingId?: string } | undefined;
 
   QuoteForm: { jobId: string; quoteId?: string };
   ClientRequests: undefined;
   ClientRequestForm: { buildingId?: string } | undefined;
+
+  Plans: { buildingId?: string } | undefined;
+  PlanForm: { planId?: string; buildingId?: string } | undefined;
 
   Checklist: {
     visitId: string;

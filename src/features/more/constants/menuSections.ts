@@ -33,6 +33,7 @@ const MENU_SECTIONS: MenuSection[] = [
         tone: 'primary',
         roles: MANAGER_ROLES,
       },
+      { route: 'Plans', icon: 'repeat', tone: 'info', roles: MANAGER_ROLES },
       { route: 'Uploads', icon: 'cloud-upload-outline', tone: 'warning' },
     ],
   },

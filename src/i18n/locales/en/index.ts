@@ -12,6 +12,7 @@ import media from './media.json';
 import more from './more.json';
 import notices from './notices.json';
 import quotes from './quotes.json';
+import plans from './plans.json';
 import reminders from './reminders.json';
 import schedule from './schedule.json';
 import templates from './templates.json';
@@ -36,6 +37,7 @@ export const en = {
   more,
   notices,
   quotes,
+  plans,
   reminders,
   schedule,
   templates,
