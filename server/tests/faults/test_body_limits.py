@@ -1,4 +1,4 @@
-"""A raw body here is never finished, so a response shows that the server did not wait for it."""
+"""A response to an unfinished body shows, without timing, that the server did not wait for it."""
 
 import json
 import struct
@@ -6,6 +6,7 @@ import zlib
 from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import closing
 from functools import partial
+from http.client import HTTPConnection
 
 import psutil
 import pytest
@@ -95,6 +96,15 @@ class TestBodyOverItsLimit:
 @pytest.mark.parametrize("path", ["/media", "/visits", "/auth/login"])
 def test_large_body_without_a_token_is_not_read(deployment, path):
     connection = start_request(deployment, path, size=limits.MAX_ANONYMOUS_BODY_BYTES + 1)
+
+    assert read_error(connection) == UNAUTHENTICATED
+
+
+def test_refusal_reaches_a_proxy_that_sends_the_whole_body_first(deployment):
+    connection = HTTPConnection("127.0.0.1", deployment.port)
+    headers = {"Connection": "close", "Content-Type": MULTIPART_TYPE}
+
+    connection.request("POST", "/media", body=b"x" * 20 * MEBIBYTE, headers=headers)
 
     assert read_error(connection) == UNAUTHENTICATED
 
