@@ -91,6 +91,8 @@ it('shows why a template in use cannot be deleted', async () => {
   await pressButton('Delete');
 
   expect(
-    await screen.findByText('Open jobs still use this checklist.'),
+    await screen.findByText(
+      'Open jobs or recurring plans still use this checklist.',
+    ),
   ).toBeOnTheScreen();
 });

@@ -1,11 +1,17 @@
 export { JobCard } from './components/JobCard';
+export { TemplateField } from './components/TemplateField';
+export { useAssigneeOptions } from './hooks/useAssigneeOptions';
+export { useBuildingOptions } from './hooks/useBuildingOptions';
 export { useOpenJobCounts } from './hooks/useOpenJobCounts';
 export { useVisibleJobs } from './hooks/useVisibleJobs';
 export { JobDetailScreen } from './screens/JobDetailScreen';
 export { JobFormScreen } from './screens/JobFormScreen';
+export { JobHistoryScreen } from './screens/JobHistoryScreen';
 export { JobListScreen } from './screens/JobListScreen';
+export { JobSearchScreen } from './screens/JobSearchScreen';
 export { JobsScreen } from './screens/JobsScreen';
 export { MyJobsScreen } from './screens/MyJobsScreen';
+export { formatInterval } from './utils/interval';
 export { isJobOpen } from './utils/jobState';
 export { getRequestStage, type RequestStage } from './utils/requestStage';
 export { calculateSeasonDeadline, type Season, SEASONS } from './utils/seasons';

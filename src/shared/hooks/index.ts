@@ -1,4 +1,5 @@
 export * from './useAnnouncement';
+export * from './useDebouncedValue';
 export * from './useDisclosure';
 export * from './useFormat';
 export * from './useListEditor';

@@ -46,3 +46,15 @@ export function toZonedTime(
     .split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
+
+// No time zone changes its offset on this date, so every time exists on it.
+const TIME_VALUE_DATE = '2019-01-15';
+
+/** Returns an instant that the phone's pickers and formatters show as `time`. */
+export function toTimeValue(time: string): string {
+  return parseDate(`${TIME_VALUE_DATE}T${time}`).toISOString();
+}
+
+export function fromTimeValue(timeValue: string): string {
+  return lightFormat(parseDate(timeValue), 'HH:mm');
+}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOpenJobCounts } from '@/features/jobs';
+import { BuildingPlansLink } from '@/features/plans';
 import { QueuedPill, useIsClient } from '@/features/workspace';
 import type { Building } from '@/services/api/types';
 import {
@@ -65,6 +66,7 @@ export function BuildingSummary({ building }: { building: Building }) {
               }
             />
           )}
+          <BuildingPlansLink building={building} />
           <QueuedPill recordId={building.id} />
         </PillRow>
       )}

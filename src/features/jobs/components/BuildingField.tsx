@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCollection } from '@/services/workspace/hooks';
-import { SelectField, type SelectOption } from '@/shared/components';
+import { SelectField } from '@/shared/components';
 
+import { useBuildingOptions } from '../hooks/useBuildingOptions';
 import type { JobFieldProps } from '../utils/jobForm';
 
 interface BuildingFieldProps extends JobFieldProps {
@@ -13,21 +12,7 @@ interface BuildingFieldProps extends JobFieldProps {
 
 export function BuildingField({ control, isLocked }: BuildingFieldProps) {
   const { t } = useTranslation();
-  const buildings = useCollection('buildings');
-  const selectedId = useWatch({ control, name: 'buildingId' });
-  const options = useMemo(
-    () =>
-      [...buildings.values()]
-        .filter(building => !building.archived || building.id === selectedId)
-        .sort((first, second) => first.name.localeCompare(second.name))
-        .map((building): SelectOption => ({
-          value: building.id,
-          label: building.name,
-          description: building.address,
-          icon: 'office-building-outline',
-        })),
-    [buildings, selectedId],
-  );
+  const options = useBuildingOptions(useWatch({ control, name: 'buildingId' }));
   return (
     <SelectField
       control={control}

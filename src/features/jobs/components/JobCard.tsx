@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { JobVisit } from '@/features/visits';
 import type { Job } from '@/services/api/types';
 import { useRecord } from '@/services/workspace/hooks';
-import { Card, Text, Touchable } from '@/shared/components';
+import { Card, Icon, Text, Touchable } from '@/shared/components';
 import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
-import { isJobUnassigned } from '../utils/jobState';
+import { isJobAwaitingWork, isJobUnassigned } from '../utils/jobState';
 import { AssignButton, AssigneeName } from './JobCardAssignee';
 import { JobPillRow } from './JobPillRow';
 import { JobTimeColumn } from './JobTimeColumn';
@@ -22,6 +23,10 @@ interface JobCardProps {
   hasDate?: boolean;
   hasBuilding?: boolean;
   hasAssignee?: boolean;
+  hasNumber?: boolean;
+  /** Unless it is undefined, the card is a checkbox that calls `onToggle`. */
+  isSelected?: boolean;
+  onToggle?(jobId: string): void;
   /** Shows "Assign" on an unassigned job. */
   onAssign?(job: Job): void;
 }
@@ -33,12 +38,19 @@ export const JobCard = memo(function JobCardContent({
   hasDate = true,
   hasBuilding = true,
   hasAssignee = true,
+  hasNumber = false,
+  isSelected,
+  onToggle,
   onAssign,
 }: JobCardProps) {
+  const { t } = useTranslation();
   const { tw } = useTheme();
   const navigation = useNavigation();
   const building = useRecord('buildings', job.buildingId) ?? visit?.building;
-  const isAssignable = onAssign !== undefined && isJobUnassigned(job);
+  const isCheckbox = isSelected !== undefined;
+  const isDisabled = isCheckbox && !isJobAwaitingWork(job);
+  const isAssignable =
+    !isCheckbox && onAssign !== undefined && isJobUnassigned(job);
   const footerStyle = tw`flex-row flex-wrap items-center justify-between gap-1.5`;
   const pills = (
     <View style={tw`max-w-full`}>
@@ -46,9 +58,22 @@ export const JobCard = memo(function JobCardContent({
     </View>
   );
   return (
-    <Card style={tw`p-0`}>
+    <Card
+      style={tw.style(
+        'p-0',
+        isSelected && 'border-primary',
+        isDisabled && 'opacity-50',
+      )}
+    >
       <Touchable
-        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        onPress={() =>
+          isCheckbox
+            ? onToggle?.(job.id)
+            : navigation.navigate('JobDetail', { jobId: job.id })
+        }
         style={tw.style('flex-row gap-3 p-3.5', isAssignable && 'pb-2')}
       >
         <JobTimeColumn job={job} hasDate={hasDate} />
@@ -56,7 +81,13 @@ export const JobCard = memo(function JobCardContent({
           <Text variant="rowTitle">{job.title}</Text>
           {hasBuilding && building && (
             <Text variant="secondary">
-              {joinDetails(building.name, building.address)}
+              {joinDetails(
+                hasNumber && t('jobs.jobWithNumber', { number: job.number }),
+                building.name,
+                building.archived
+                  ? t('jobs.detail.archived')
+                  : building.address,
+              )}
             </Text>
           )}
           <SeparateDeadline job={job} />
@@ -67,6 +98,13 @@ export const JobCard = memo(function JobCardContent({
             </View>
           )}
         </View>
+        {isCheckbox && !isDisabled && (
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isSelected ? 'primary' : 'muted'}
+            size={24}
+          />
+        )}
       </Touchable>
       {/* A screen reader cannot reach a button inside another button. */}
       {isAssignable && (

@@ -7,6 +7,7 @@ import { Pill, PillRow } from '@/shared/components';
 import type { Tone } from '@/theme';
 
 import { useToday } from '../hooks/useToday';
+import { formatInterval } from '../utils/interval';
 import { getOverdueDayCount } from '../utils/jobState';
 import { getDisplayedStatus, isVisitClosed } from '../utils/myJobs';
 import { getRequestStage } from '../utils/requestStage';
@@ -26,9 +27,10 @@ interface JobPillRowProps {
   job: Job;
   /** The job's visit on this phone. Its state is newer than the job's status. */
   visit: JobVisit | undefined;
+  hasInterval?: boolean;
 }
 
-export function JobPillRow({ job, visit }: JobPillRowProps) {
+export function JobPillRow({ job, visit, hasInterval }: JobPillRowProps) {
   const { t } = useTranslation();
   const today = useToday();
   const isClientRequest = useIsClient() && job.type === 'request';
@@ -62,6 +64,12 @@ export function JobPillRow({ job, visit }: JobPillRowProps) {
       {job.reworkVisit && !isClosed && (
         <Pill label={t('jobs.rework')} tone="danger" />
       )}
+      {hasInterval && job.intervalCount && job.intervalUnit ? (
+        <Pill
+          label={formatInterval(job.intervalCount, job.intervalUnit)}
+          icon="repeat"
+        />
+      ) : null}
       {job.type === 'request' && <Pill label={t('jobs.types.request')} />}
       {visit?.state === 'open' && <VisitStatePill visit={visit} />}
     </PillRow>

@@ -1,24 +1,28 @@
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCollection } from '@/services/workspace/hooks';
-import { SelectField, type SelectOption } from '@/shared/components';
+import { useSortedRecords } from '@/features/workspace';
+import {
+  type FieldProps,
+  SelectField,
+  type SelectOption,
+} from '@/shared/components';
 
-import type { JobFieldProps } from '../utils/jobForm';
-
-export function TemplateField({ control }: JobFieldProps) {
+export function TemplateField<Values extends FieldValues>(
+  props: Pick<FieldProps<Values>, 'control' | 'name'>,
+) {
   const { t } = useTranslation();
-  const options = [...useCollection('templates').values()]
-    .sort((first, second) => first.name.localeCompare(second.name))
-    .map((template): SelectOption => ({
+  const options = useSortedRecords('templates').map(
+    (template): SelectOption => ({
       value: template.id,
       label: template.name,
       description: t('jobs.form.itemCount', { count: template.items.length }),
       icon: 'format-list-checks',
-    }));
+    }),
+  );
   return (
     <SelectField
-      control={control}
-      name="checklistTemplateId"
+      {...props}
       label={t('jobs.fields.template')}
       options={options}
       emptyMessage={t('jobs.form.noTemplates')}

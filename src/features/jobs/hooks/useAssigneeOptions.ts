@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAvailability } from '@/features/schedule';
+import { useSortedRecords } from '@/features/workspace';
 import { useCollection } from '@/services/workspace/hooks';
 import type { SelectOption } from '@/shared/components';
 import { joinDetails, parseDate } from '@/shared/utils';
@@ -18,7 +19,7 @@ export function useAssigneeOptions(
   agreedTime: string | null | undefined,
 ): SelectOption[] {
   const { t } = useTranslation();
-  const users = useCollection('users');
+  const users = useSortedRecords('users');
   const departments = useCollection('departments');
   const jobs = useVisibleJobs();
   const availability = useAvailability(agreedTime);
@@ -29,7 +30,7 @@ export function useAssigneeOptions(
   );
   return useMemo(
     () =>
-      [...users.values()]
+      users
         .filter(
           user =>
             user.id === currentAssigneeId ||
@@ -38,8 +39,7 @@ export function useAssigneeOptions(
         .sort(
           (first, second) =>
             Number(second.role === 'technician') -
-              Number(first.role === 'technician') ||
-            first.fullName.localeCompare(second.fullName),
+            Number(first.role === 'technician'),
         )
         .map(user => ({
           value: user.id,

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useIsManager, useSubmit } from '@/features/workspace';
 import { buildCancelJobRequest } from '@/services/api/endpoints/jobs.api';
 import type { Job } from '@/services/api/types';
+import { useRecord } from '@/services/workspace/hooks';
 import { type MenuAction, useConfirm } from '@/shared/components';
 
 import { isJobAwaitingWork, isJobOpen } from '../utils/jobState';
 import { useJobAssignment } from './useJobAssignment';
 
-/** The manager's menu. It is empty for other roles and for a closed job. */
+/** The manager's menu. It is empty for other roles. */
 export function useJobActions(job: Job) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export function useJobActions(job: Job) {
   const confirm = useConfirm();
   const assignment = useJobAssignment();
   const { submit, error } = useSubmit();
+  const plan = useRecord('plans', job.planId);
   const isEditable = isManager && isJobAwaitingWork(job);
 
   async function cancelJob(): Promise<void> {
@@ -54,6 +56,13 @@ export function useJobActions(job: Job) {
         onPress: openAssigneeSheet,
       },
     );
+  }
+  if (plan) {
+    actions.push({
+      icon: 'repeat',
+      label: t('jobs.detail.editPlan'),
+      onPress: () => navigation.navigate('PlanForm', { planId: plan.id }),
+    });
   }
   if (isManager && isJobOpen(job)) {
     actions.push({

@@ -6,6 +6,7 @@ import { useCollection } from '@/services/workspace/hooks';
 import { filterJobs, type JobListParams } from '../utils/jobFilters';
 import { buildJobItem } from '../utils/jobSections';
 import { useJobSearch } from './useJobSearch';
+import { useJobSelection } from './useJobSelection';
 import { useToday } from './useToday';
 import { useVisibleJobs } from './useVisibleJobs';
 
@@ -24,6 +25,7 @@ export function useJobList(params: JobListParams) {
     () => matchingJobs.map(job => buildJobItem(job, true)),
     [matchingJobs],
   );
+  const selection = useJobSelection(matchingJobs);
   const filter = 'filter' in params ? params.filter : 'open';
   const ownerName =
     ('assigneeId' in params && users.get(params.assigneeId)?.fullName) ||
@@ -38,5 +40,6 @@ export function useJobList(params: JobListParams) {
     items,
     query,
     setQuery,
+    selection,
   };
 }

@@ -6,14 +6,18 @@ import {
   JobVisitFooter,
   JobVisitSections,
 } from '@/features/visits';
-import { CacheGate, getErrorMessage, StackScreen } from '@/features/workspace';
+import {
+  CacheGate,
+  getErrorMessage,
+  MissingRecordScreen,
+  StackScreen,
+} from '@/features/workspace';
 import type { Building, Job } from '@/services/api/types';
 import { useWorkspace } from '@/services/workspace/hooks';
 import {
   ActionMenu,
   ErrorState,
   InlineMessage,
-  RecordGoneState,
   SectionHeader,
   SkeletonList,
   Text,
@@ -25,6 +29,7 @@ import { AssigneeSheet } from '../components/AssigneeSheet';
 import { JobActs } from '../components/JobActs';
 import { JobAlerts } from '../components/JobAlerts';
 import { JobFacts } from '../components/JobFacts';
+import { JobHistoryLink } from '../components/JobHistoryLink';
 import { JobPillRow } from '../components/JobPillRow';
 import { JobTimeTiles } from '../components/JobTimeTiles';
 import { useJobActions } from '../hooks/useJobActions';
@@ -69,7 +74,7 @@ function JobDetail({
       error={error}
       footer={hasFooter && <JobVisitFooter job={job} />}
     >
-      <JobPillRow job={job} visit={visit} />
+      <JobPillRow job={job} visit={visit} hasInterval />
       <Text role="heading" variant="title">
         {job.title}
       </Text>
@@ -86,6 +91,7 @@ function JobDetail({
           <Text selectable>{job.description}</Text>
         </>
       )}
+      <JobHistoryLink job={job} />
       <JobActs acts={job.acts} />
       <JobVisitSections job={job} />
       <ActionMenu
@@ -115,14 +121,17 @@ export function JobDetailScreen({
   if (job) {
     return <JobDetail job={job} sections={renderSections(job)} {...detail} />;
   }
+  if (isGone) {
+    return <MissingRecordScreen title={t('jobs.job')} />;
+  }
   return (
     <StackScreen title={t('jobs.job')}>
       <CacheGate>
-        {isGone && <RecordGoneState />}
-        {error && !isGone && (
+        {error ? (
           <ErrorState message={getErrorMessage(error)} onRetry={retry} />
+        ) : (
+          <SkeletonList />
         )}
-        {!error && <SkeletonList />}
       </CacheGate>
     </StackScreen>
   );

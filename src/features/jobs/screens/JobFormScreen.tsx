@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  CacheGate,
+  MissingRecordScreen,
   StackScreen,
   useEditableRecord,
 } from '@/features/workspace';
@@ -10,7 +10,6 @@ import {
   Button,
   InlineMessage,
   PickerField,
-  RecordGoneState,
   TextField,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
@@ -72,7 +71,7 @@ function JobForm({ job, buildingId }: JobFormProps) {
         <TimingFields control={control} />
       )}
       <AssigneeField control={control} />
-      <TemplateField control={control} />
+      <TemplateField control={control} name="checklistTemplateId" />
       <TextField
         control={control}
         name="description"
@@ -89,13 +88,7 @@ export function JobFormScreen({ route }: ScreenProps<'JobForm'>) {
   const { jobId, buildingId } = route.params ?? {};
   const job = useEditableRecord('jobs', jobId);
   if (jobId && !job) {
-    return (
-      <StackScreen title={t('jobs.editJob')}>
-        <CacheGate>
-          <RecordGoneState />
-        </CacheGate>
-      </StackScreen>
-    );
+    return <MissingRecordScreen title={t('jobs.editJob')} />;
   }
   return <JobForm job={job} buildingId={buildingId} />;
 }

@@ -5,16 +5,17 @@ import { EmptyState, NoResultsState, SearchField } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { JobList } from '../components/JobList';
+import { SelectionFooter } from '../components/SelectionFooter';
 import { useJobList } from '../hooks/useJobList';
 
 export function JobListScreen({ route }: ScreenProps<'JobList'>) {
   const { t } = useTranslation();
-  const { title, emptyMessage, hasJobs, items, query, setQuery } = useJobList(
-    route.params,
-  );
+  const { title, emptyMessage, hasJobs, items, query, setQuery, selection } =
+    useJobList(route.params);
   return (
     <StackScreen
       title={title}
+      action={selection.headerAction}
       toolbar={
         hasJobs && (
           <SearchField
@@ -25,9 +26,14 @@ export function JobListScreen({ route }: ScreenProps<'JobList'>) {
         )
       }
       isScrollable={false}
+      error={selection.error}
+      footer={
+        selection.selectedIds && <SelectionFooter selection={selection} />
+      }
     >
       <JobList
         items={items}
+        selection={selection}
         empty={
           hasJobs ? (
             <NoResultsState query={query} onClear={() => setQuery('')} />

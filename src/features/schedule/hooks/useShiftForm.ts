@@ -18,7 +18,7 @@ import { useCollection } from '@/services/workspace/hooks';
 import { type SelectOption, useConfirm } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { useGoBack } from '@/shared/navigation/useGoBack';
-import { joinDetails } from '@/shared/utils';
+import { fromTimeValue, joinDetails } from '@/shared/utils';
 
 import {
   createShiftSchema,
@@ -27,7 +27,6 @@ import {
   toHourValues,
 } from '../utils/forms';
 import { isActiveStaff } from '../utils/gridRows';
-import { fromTimeValue } from '../utils/localTime';
 import { formatHours } from '../utils/scheduleFormat';
 import {
   getUserSchedule,

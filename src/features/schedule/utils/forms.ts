@@ -6,12 +6,13 @@ import { limits } from '@/services/api/generated/limits';
 import type { ScheduleRequest } from '@/services/api/types';
 import {
   type Formatter,
+  fromTimeValue,
   optionalText,
   parseDate,
   requiredChoice,
+  toTimeValue,
 } from '@/shared/utils';
 
-import { fromTimeValue, toTimeValue } from './localTime';
 import { formatDateRange } from './scheduleFormat';
 import {
   findCollision,

@@ -1,8 +1,7 @@
 import { isSameMonth, isSameYear } from 'date-fns';
 
-import { type Formatter, parseDate } from '@/shared/utils';
+import { type Formatter, parseDate, toTimeValue } from '@/shared/utils';
 
-import { toTimeValue } from './localTime';
 import type { LocalShift, ShiftHours } from './userSchedule';
 
 /** `8–14 March` or `29 Mar – 4 Apr`. Hermes has no `formatRange`. */

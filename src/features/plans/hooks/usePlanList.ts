@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+
+import { useSortedRecords } from '@/features/workspace';
+import { useCollection } from '@/services/workspace/hooks';
+import { filterBySearch } from '@/shared/utils';
+
+/** Lists the plans of `buildingId`, or all of them, in the order of their buildings. */
+export function usePlanList(buildingId: string | undefined) {
+  const allPlans = useCollection('plans');
+  const buildings = useCollection('buildings');
+  const sortedBuildings = useSortedRecords('buildings');
+  const users = useCollection('users');
+  const [query, setQuery] = useState('');
+
+  const plans = useMemo(() => {
+    const indexes = new Map(
+      sortedBuildings.map(({ id }, index) => [id, index]),
+    );
+    return [...allPlans.values()]
+      .filter(plan => !buildingId || plan.buildingId === buildingId)
+      .sort(
+        (first, second) =>
+          (indexes.get(first.buildingId) ?? 0) -
+            (indexes.get(second.buildingId) ?? 0) ||
+          first.title.localeCompare(second.title),
+      );
+  }, [allPlans, sortedBuildings, buildingId]);
+
+  const matchingPlans = useMemo(
+    () =>
+      filterBySearch(plans, query, plan => [
+        plan.title,
+        buildings.get(plan.buildingId)?.name,
+        buildings.get(plan.buildingId)?.address,
+        plan.assigneeId && users.get(plan.assigneeId)?.fullName,
+      ]),
+    [plans, query, buildings, users],
+  );
+
+  return { hasPlans: plans.length > 0, matchingPlans, query, setQuery };
+}
