@@ -38,6 +38,39 @@ export function buildEquipment(overrides = {}) {
   };
 }
 
+export function buildLastReading(overrides = {}) {
+  return {
+    text: 'Reading',
+    reading: '4182.6',
+    unit: 'm³',
+    readAt: '2026-02-09T10:00:00Z',
+    cumulative: true,
+    replaced: false,
+    replacementTimes: [],
+    usualDailyUse: null,
+    monthlyUse: [],
+    ...overrides,
+  };
+}
+
+export function buildFault(overrides = {}) {
+  return {
+    id: randomUUID(),
+    equipmentId: null,
+    equipmentKind: 'waterMeter',
+    equipmentLabel: 'Cold water meter',
+    itemId: randomUUID(),
+    text: 'Seals intact',
+    comment: 'The seal wire is cut',
+    photoKeys: [],
+    visitId: randomUUID(),
+    openedAt: '2026-02-09T10:00:00Z',
+    followUpJobId: null,
+    followUpJobNumber: null,
+    ...overrides,
+  };
+}
+
 export function buildBuilding(overrides = {}) {
   return {
     id: randomUUID(),
@@ -46,6 +79,7 @@ export function buildBuilding(overrides = {}) {
     notes: '',
     archived: false,
     equipment: [],
+    openFaults: [],
     managerUserIds: [],
     technicianUserIds: [],
     version: 1,
@@ -60,6 +94,9 @@ export function buildTemplateItem(overrides = {}) {
     text: 'Seals intact',
     needsReading: false,
     unit: null,
+    cumulative: false,
+    expectedMin: null,
+    expectedMax: null,
     ...overrides,
   };
 }

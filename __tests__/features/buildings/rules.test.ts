@@ -1,10 +1,15 @@
 import { selectMyBuildings } from '@/features/buildings/utils/buildingLists';
 import {
   groupEquipment,
-  listLastReadings,
+  listReplacementTimes,
+  listSeries,
 } from '@/features/buildings/utils/equipment';
 
-import { buildBuilding, buildEquipment } from '../../support/factories';
+import {
+  buildBuilding,
+  buildEquipment,
+  buildLastReading,
+} from '../../support/factories';
 
 describe('selectMyBuildings', () => {
   it('keeps the buildings that list the user in either ID list', () => {
@@ -39,19 +44,25 @@ it('groups water meters after the other equipment', () => {
   expect(groupEquipment([meter, pump])).toEqual([[pump], [meter]]);
 });
 
-it('lists the newest reading when two templates read the same value', () => {
-  const older = {
-    text: 'Reading',
-    reading: '1',
-    readAt: '2027-01-01T08:00:00Z',
-  };
-  const newer = {
-    text: 'Reading',
-    reading: '2',
-    readAt: '2027-02-01T08:00:00Z',
+it('lists a cumulative meter before the gauges of its unit', () => {
+  const lastReadings = {
+    gauge: buildLastReading({ cumulative: false }),
+    meter: buildLastReading(),
   };
 
-  expect(
-    listLastReadings(buildEquipment({ lastReadings: { older, newer } })),
-  ).toEqual([newer]);
+  const entries = listSeries(buildEquipment({ lastReadings }));
+
+  expect(entries.map(entry => entry.itemId)).toEqual(['meter', 'gauge']);
+});
+
+it('lists a replacement before the visit that first read the new meter', () => {
+  const [january, february, march] = [1, 2, 3].map(
+    month => `2027-0${month}-01T08:00:00Z`,
+  );
+  const unit = buildEquipment({
+    lastReadings: { meter: buildLastReading({ replacementTimes: [february] }) },
+  });
+
+  expect(listReplacementTimes(unit, january, february)).toEqual([february]);
+  expect(listReplacementTimes(unit, february, march)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildBuilding,
   buildEquipment,
+  buildLastReading,
   buildUser,
 } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
@@ -13,12 +14,10 @@ export const manager = buildUser({ role: 'manager', fullName: 'Nora Pärn' });
 export const meter = buildEquipment({
   lastCheck: { checkedAt: '2020-03-10T10:00:00Z', result: 'ok' },
   lastReadings: {
-    item: {
-      text: 'Reading',
+    item: buildLastReading({
       reading: '4266.9',
-      unit: 'm³',
       readAt: '2020-03-10T10:00:00Z',
-    },
+    }),
   },
 });
 

@@ -5,6 +5,7 @@ import {
   buildBuilding,
   buildEquipment,
   buildJob,
+  buildLastReading,
   buildTemplate,
   buildTemplateItem,
   buildUser,
@@ -18,15 +19,11 @@ export const readingItem = buildTemplateItem({
   text: 'Meter reading',
   needsReading: true,
   unit: 'm³',
+  cumulative: true,
 });
 export const meter = buildEquipment({
   lastReadings: {
-    [readingItem.id]: {
-      text: 'Meter reading',
-      reading: '4182.6',
-      unit: 'm³',
-      readAt: '2026-02-09T10:00:00Z',
-    },
+    [readingItem.id]: buildLastReading({ text: 'Meter reading' }),
   },
 });
 export const building = buildBuilding({ equipment: [meter] });
@@ -72,6 +69,8 @@ export function buildRejectedVisit() {
         result: 'fault',
         reading: '12.5',
         comment: 'Stuck',
+        photoKeys: ['rework.jpg'],
+        meterReplaced: false,
       },
     ],
     materials: [{ name: 'Gasket', quantity: '2', unit: 'pcs' }],

@@ -6,6 +6,7 @@ import {
   BuildingDetailScreen,
   BuildingFormScreen,
   BuildingsScreen,
+  EquipmentDetailScreen,
   MyTableScreen,
 } from '@/features/buildings';
 import {
@@ -14,6 +15,7 @@ import {
 } from '@/features/clientRequests';
 import { CompanySettingsScreen } from '@/features/company';
 import { DepartmentsScreen } from '@/features/departments';
+import { FaultsScreen } from '@/features/faults';
 import {
   JobFormScreen,
   JobHistoryScreen,
@@ -23,7 +25,7 @@ import {
 import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
 import { PlanFormScreen, PlansScreen } from '@/features/plans';
-import { QuoteFormScreen } from '@/features/quotes';
+import { FaultQuoteFormScreen, QuoteFormScreen } from '@/features/quotes';
 import {
   ScheduleRequestFormScreen,
   ScheduleRequestScreen,
@@ -85,6 +87,9 @@ export const signedInScreens = (
     <Stack.Screen name="MyTable" component={MyTableScreen} />
     <Stack.Screen name="BuildingDetail" component={BuildingDetailScreen} />
     <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
+    <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
+    <Stack.Screen name="Faults" component={FaultsScreen} />
+    <Stack.Screen name="FaultQuoteForm" component={FaultQuoteFormScreen} />
     <Stack.Screen name="BookEntryForm" component={BookEntryFormScreen} />
     <Stack.Screen name="Templates" component={TemplatesScreen} />
     <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />

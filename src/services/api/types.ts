@@ -9,6 +9,10 @@ export type SyncPage = Schemas['SyncPage'];
 export type Company = Schemas['CompanyRead'];
 export type Department = Schemas['DepartmentRead'];
 export type Template = Schemas['TemplateRead'];
+export type Equipment = Schemas['EquipmentRead'];
+export type LastReading = Schemas['LastReadingRead'];
+export type ReadingWarning = Schemas['ReadingWarning'];
+export type Fault = Schemas['FaultRead'];
 export type Quote = Schemas['QuoteRead'];
 export type Plan = Schemas['PlanRead'];
 export type JobEvent = Schemas['JobEventRead'];
@@ -23,7 +27,12 @@ export type Building = Schemas['ClientBuildingRead'] &
 export type ActSummary = Schemas['ClientActSummary'] &
   Partial<Schemas['ActSummary']>;
 export type Act = Schemas['ClientActRead'] & Partial<Schemas['ActRead']>;
-export type Visit = Omit<Schemas['VisitRead'], 'act'> & { act: Act };
+export type Answer = Schemas['ClientAnswerRead'] &
+  Partial<Schemas['AnswerRead']>;
+export type Visit = Omit<Schemas['VisitRead'], 'act' | 'answers'> & {
+  act: Act;
+  answers: Answer[];
+};
 export type Job = Omit<
   Schemas['ClientJobRead'] & Partial<Schemas['JobRead']>,
   'acts'

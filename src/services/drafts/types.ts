@@ -1,4 +1,4 @@
-import type { Building, Company, Job } from '../api/types';
+import type { Building, Company, Job, ReadingWarning } from '../api/types';
 
 export interface DraftPhoto {
   remoteKey: string;
@@ -22,10 +22,18 @@ export interface DraftAnswer {
   text: string;
   needsReading: boolean;
   unit: string | null;
+  cumulative: boolean;
+  expectedMin: string | null;
+  expectedMax: string | null;
   result: 'ok' | 'fault' | 'na' | null;
   /** As typed, so that an unfinished number stays editable. */
   readingText: string;
+  meterReplaced: boolean;
+  /** What the technician was shown for `readingText`. */
+  warnings: ReadingWarning[];
   comment: string;
+  /** Keys of the visit's photos. */
+  photoKeys: string[];
 }
 
 /** A visit on the phone. It is closed once the outbox has an item with its ID. */

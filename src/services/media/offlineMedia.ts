@@ -29,12 +29,19 @@ function listWaitingPdfKeys(cache: RecordCache): string[] {
 }
 
 function listJobPhotoKeys(cache: RecordCache, userId: string): string[] {
+  const buildings = cache.getRecords('buildings');
   return [...cache.getRecords('jobs').values()]
     .filter(
       ({ assigneeId, status }) =>
         assigneeId === userId &&
         (status === 'scheduled' || status === 'inProgress'),
     )
-    .flatMap(job => [...job.photos, ...(job.reworkVisit?.photos ?? [])])
-    .map(photo => photo.remoteKey);
+    .flatMap(job => [
+      ...[...job.photos, ...(job.reworkVisit?.photos ?? [])].map(
+        photo => photo.remoteKey,
+      ),
+      ...(buildings.get(job.buildingId)?.openFaults ?? []).flatMap(
+        fault => fault.photoKeys,
+      ),
+    ]);
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 export interface Disclosure {
   isOpen: boolean;
@@ -9,12 +9,7 @@ export interface Disclosure {
 /** Holds the open state of a sheet or a picker. */
 export function useDisclosure(): Disclosure {
   const [isOpen, setIsOpen] = useState(false);
-  return useMemo(
-    () => ({
-      isOpen,
-      open: () => setIsOpen(true),
-      close: () => setIsOpen(false),
-    }),
-    [isOpen],
-  );
+  const open = useCallback(() => setIsOpen(true), []);
+  const close = useCallback(() => setIsOpen(false), []);
+  return useMemo(() => ({ isOpen, open, close }), [isOpen, open, close]);
 }

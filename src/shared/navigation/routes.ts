@@ -32,6 +32,9 @@ export type RootStackParamList = {
   Buildings: undefined;
   MyTable: undefined;
   BuildingDetail: { buildingId: string };
+  EquipmentDetail: { buildingId: string; equipmentId: string };
+  Faults: { buildingId: string; firstFaultId?: string };
+  FaultQuoteForm: { buildingId: string; faultId: string };
   BookEntryForm: { buildingId: string };
   BuildingForm: { buildingId?: string } | undefined;
 

@@ -16,6 +16,13 @@ export function ActCountPills({ act }: { act: ActSummary }) {
       ) : (
         <Pill label={t('acts.noFaults')} />
       )}
+      {act.warningCount ? (
+        <Pill
+          label={t('meters.warningCount', { count: act.warningCount })}
+          tone="warning"
+          icon="gauge"
+        />
+      ) : null}
       {act.materialCount > 0 && (
         <Pill label={t('acts.materials', { count: act.materialCount })} />
       )}

@@ -14,6 +14,7 @@ import type { ActListing } from '../utils/actListings';
 import { ActStatusMessage } from './ActStatusMessage';
 import { ActSummaryCard } from './ActSummaryCard';
 import { DecisionFooter } from './DecisionFooter';
+import { ReadingWarnings } from './ReadingWarnings';
 import { ReasonSheet } from './ReasonSheet';
 import { VisitPhotos } from './VisitPhotos';
 import { VisitPlaceholder } from './VisitPlaceholder';
@@ -72,6 +73,9 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
       >
         <ActSummaryCard act={act} />
         <ActStatusMessage act={act} />
+        {decision.canDecide && (
+          <ReadingWarnings answers={visitQuery.data?.answers ?? []} />
+        )}
         {section !== 'pdf' &&
           (visitQuery.data ? (
             <VisitSection visit={visitQuery.data} />

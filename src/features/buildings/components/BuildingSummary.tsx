@@ -25,6 +25,7 @@ export function BuildingSummary({ building }: { building: Building }) {
   const isClient = useIsClient();
   const openJobList = (): void =>
     navigation.navigate('JobList', { buildingId: building.id });
+  const faultsLabel = t('faults.count', { count: building.openFaults.length });
   return (
     <View style={tw`gap-2 pb-0.5`}>
       <View>
@@ -67,6 +68,17 @@ export function BuildingSummary({ building }: { building: Building }) {
             />
           )}
           <BuildingPlansLink building={building} />
+          {building.openFaults.length > 0 && (
+            <Touchable
+              aria-label={faultsLabel}
+              onPress={() =>
+                navigation.navigate('Faults', { buildingId: building.id })
+              }
+              style={tw`-my-3 justify-center`}
+            >
+              <Pill label={faultsLabel} tone="danger" icon="alert-outline" />
+            </Touchable>
+          )}
           <QueuedPill recordId={building.id} />
         </PillRow>
       )}

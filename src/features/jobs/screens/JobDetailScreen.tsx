@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobFaults } from '@/features/faults';
 import {
   type JobVisit,
   JobVisitFooter,
@@ -92,6 +93,7 @@ function JobDetail({
         </>
       )}
       <JobHistoryLink job={job} />
+      <JobFaults job={job} />
       <JobActs acts={job.acts} />
       <JobVisitSections job={job} />
       <ActionMenu

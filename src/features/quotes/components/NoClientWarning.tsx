@@ -5,7 +5,7 @@ import { useCollection, useRecord } from '@/services/workspace/hooks';
 import { InlineMessage } from '@/shared/components';
 
 /** Appears when nobody could decide on a quote for `job`. */
-export function NoClientWarning({ job }: { job: Job }) {
+export function NoClientWarning({ job }: { job: Pick<Job, 'buildingId'> }) {
   const { t } = useTranslation();
   const users = useCollection('users');
   const hasClient = useRecord('buildings', job.buildingId)

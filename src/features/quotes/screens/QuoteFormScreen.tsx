@@ -1,22 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  AMOUNT_RULES,
-  MissingRecordScreen,
-  StackScreen,
-} from '@/features/workspace';
+import { MissingRecordScreen, StackScreen } from '@/features/workspace';
 import type { Job, Quote } from '@/services/api/types';
 import { useRecord } from '@/services/workspace/hooks';
-import {
-  Button,
-  DecimalField,
-  ListRow,
-  RowGroup,
-  TextField,
-} from '@/shared/components';
+import { Button, ListRow, RowGroup } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { NoClientWarning } from '../components/NoClientWarning';
+import { QuoteFields } from '../components/QuoteFields';
 import { useQuoteForm } from '../hooks/useQuoteForm';
 
 interface QuoteFormProps {
@@ -49,20 +40,7 @@ function QuoteForm({ title, job, quote }: QuoteFormProps) {
         />
       </RowGroup>
       <NoClientWarning job={job} />
-      <DecimalField
-        control={form.control}
-        name="amount"
-        label={t('quotes.form.amount')}
-        rules={AMOUNT_RULES}
-        unit={currency}
-      />
-      <TextField
-        control={form.control}
-        name="text"
-        label={t('quotes.form.text')}
-        placeholder={t('quotes.form.textPlaceholder')}
-        multiline
-      />
+      <QuoteFields control={form.control} currency={currency} />
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useMeterFormat } from '@/features/meters';
 import {
   Card,
   IconButton,
@@ -21,7 +22,8 @@ interface ItemCardProps {
 export function ItemCard({ row, onPress, onMove }: ItemCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { text, needsReading, unit } = row.item;
+  const { text, needsReading, unit, cumulative } = row.item;
+  const rangeText = useMeterFormat().formatRange(row.item);
   const moves = [
     { direction: 'up', toIndex: row.previousIndex },
     { direction: 'down', toIndex: row.nextIndex },
@@ -37,6 +39,8 @@ export function ItemCard({ row, onPress, onMove }: ItemCardProps) {
         {needsReading && (
           <PillRow>
             <Pill label={t('templates.item.reading', { unit })} tone="info" />
+            {cumulative && <Pill label={t('templates.item.cumulativePill')} />}
+            {rangeText !== null && <Pill label={rangeText} />}
           </PillRow>
         )}
       </Touchable>

@@ -12,23 +12,27 @@ import {
 import type { ListEditor } from '@/shared/hooks';
 
 import { itemSchema, type ItemValues } from '../utils/templateForm';
+import { ReadingFields, SameReadingField } from './ReadingFields';
 
 interface ItemFormProps {
   editor: ListEditor<ItemValues>;
-  defaultKind: ItemValues['equipmentKind'];
+  siblings: ItemValues[];
 }
 
-export function ItemForm({ editor, defaultKind }: ItemFormProps) {
+export function ItemForm({ editor, siblings }: ItemFormProps) {
   const { t } = useTranslation();
   const item = editor.selectedItem;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(itemSchema),
     defaultValues: item ?? {
-      id: null,
-      equipmentKind: defaultKind,
+      id: '',
+      equipmentKind: siblings.at(-1)?.equipmentKind ?? 'heatingUnit',
       text: '',
       needsReading: false,
       unit: '',
+      cumulative: false,
+      expectedMin: '',
+      expectedMax: '',
     },
   });
   const needsReading = useWatch({ control, name: 'needsReading' });
@@ -54,18 +58,8 @@ export function ItemForm({ editor, defaultKind }: ItemFormProps) {
         label={t('templates.item.needsReading')}
         hint={t('templates.item.needsReadingHint')}
       />
-      {needsReading && (
-        <TextField
-          control={control}
-          name="unit"
-          label={t('templates.item.unit')}
-          placeholder={t('templates.item.unitPlaceholder')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={() => save()}
-        />
-      )}
+      {needsReading && <ReadingFields control={control} />}
+      {!item && <SameReadingField control={control} siblings={siblings} />}
       <SheetActions
         submitLabel={t(item ? 'common.done' : 'common.add')}
         onSubmit={save}

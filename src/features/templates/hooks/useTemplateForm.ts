@@ -10,7 +10,11 @@ import {
 import type { Template } from '@/services/api/types';
 import { useGoBack } from '@/shared/navigation/useGoBack';
 
-import { getTemplateValues, templateSchema } from '../utils/templateForm';
+import {
+  getTemplateValues,
+  templateSchema,
+  toItemInput,
+} from '../utils/templateForm';
 
 export function useTemplateForm(template: Template | undefined) {
   const { t } = useTranslation();
@@ -25,13 +29,17 @@ export function useTemplateForm(template: Template | undefined) {
         ? {
             request: updateTemplateRequest(template.id, {
               ...changes,
+              items: changes.items?.map(toItemInput),
               version,
             }),
             recordId: template.id,
             label: { action: 'updateTemplate', subject: values.name },
           }
         : {
-            request: createTemplateRequest(values),
+            request: createTemplateRequest({
+              ...values,
+              items: values.items.map(toItemInput),
+            }),
             label: { action: 'createTemplate', subject: values.name },
           },
     successMessage: t('templates.form.saved'),

@@ -75,12 +75,7 @@ function TemplateForm({ template }: { template: Template | undefined }) {
           editor.selectedItem ? 'templates.item.edit' : 'templates.item.add',
         )}
       >
-        <ItemForm
-          editor={editor}
-          defaultKind={
-            field.value[field.value.length - 1]?.equipmentKind ?? 'heatingUnit'
-          }
-        />
+        <ItemForm editor={editor} siblings={field.value} />
       </Sheet>
     </StackScreen>
   );

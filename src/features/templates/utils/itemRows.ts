@@ -37,7 +37,7 @@ export function buildEditorRows(items: ItemValues[]): EditorRow[] {
 }
 
 export function getRowKey(row: EditorRow): string {
-  return row.type === 'header' ? row.kind : (row.item.id ?? String(row.index));
+  return row.type === 'header' ? row.kind : row.item.id || String(row.index);
 }
 
 export function moveItem<Item>(

@@ -1,12 +1,28 @@
 import { array, boolean, type InferType, object, string } from 'yup';
 
+import { READING_RULES } from '@/features/workspace';
 import { i18n } from '@/i18n';
 import { limits } from '@/services/api/generated/limits';
 import type { Schemas, Template } from '@/services/api/types';
-import { optionalText, requiredChoice, requiredText } from '@/shared/utils';
+import {
+  optionalText,
+  requiredChoice,
+  requiredDecimal,
+  requiredText,
+} from '@/shared/utils';
+
+const boundSchema = string()
+  .trim()
+  .defined()
+  .when('needsReading', ([needsReading], schema, { value }) => {
+    if (!needsReading) {
+      return schema.transform(() => '');
+    }
+    return value?.trim() ? requiredDecimal(READING_RULES) : schema;
+  });
 
 export const itemSchema = object({
-  // Last readings are keyed by the ID, so an edit must keep it.
+  // Readings and faults are keyed by the ID, so an edit must keep it.
   id: string().nullable().defined(),
   equipmentKind: requiredChoice<Schemas['EquipmentKind']>(),
   text: requiredText(limits.maxItemTextLength),
@@ -16,6 +32,14 @@ export const itemSchema = object({
     then: () => requiredText(limits.maxUnitLength),
     otherwise: schema => schema.transform(() => ''),
   }),
+  cumulative: boolean().required(),
+  expectedMin: boundSchema,
+  expectedMax: boundSchema.test(
+    'range',
+    () => i18n.t('templates.item.maxBelowMin'),
+    (max, { parent }) =>
+      max === '' || !(Number(max) < Number(parent.expectedMin)),
+  ),
 });
 
 export const templateSchema = object({
@@ -35,6 +59,36 @@ export function getTemplateValues(template?: Template): TemplateValues {
     items: (template?.items ?? []).map(item => ({
       ...item,
       unit: item.unit ?? '',
+      expectedMin: item.expectedMin ?? '',
+      expectedMax: item.expectedMax ?? '',
     })),
   };
+}
+
+export function toItemInput(item: ItemValues): Schemas['TemplateItemInput'] {
+  return {
+    ...item,
+    id: item.id || null,
+    expectedMin: item.expectedMin || null,
+    expectedMax: item.expectedMax || null,
+  };
+}
+
+/** Returns the readings of `templates` whose history a new item like `item` can continue. */
+export function listLinkableItems(
+  templates: Iterable<Template>,
+  item: Pick<ItemValues, 'equipmentKind' | 'unit'>,
+  siblings: ItemValues[],
+): Template['items'] {
+  const itemsById = new Map(
+    [...templates]
+      .flatMap(template => template.items)
+      .map(other => [other.id, other]),
+  );
+  return [...itemsById.values()].filter(
+    other =>
+      other.equipmentKind === item.equipmentKind &&
+      other.unit === item.unit.trim() &&
+      !siblings.some(({ id }) => id === other.id),
+  );
 }

@@ -3,6 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findOpenFault, OpenFaultNote } from '@/features/faults';
+import { PhotoGrid } from '@/features/media';
 import { limits } from '@/services/api/generated/limits';
 import type { DraftAnswer } from '@/services/drafts/types';
 import { Card, IconButton, Input, Text, TextButton } from '@/shared/components';
@@ -11,7 +13,7 @@ import { useTheme } from '@/theme';
 import { useDraftValue } from '../hooks/useDraft';
 import { useEditDraft } from '../hooks/useEditDraft';
 import { isAnswerComplete } from '../utils/checklist';
-import { sanitizeText, updateAnswer } from '../utils/draftChanges';
+import { removePhoto, sanitizeText, updateAnswer } from '../utils/draftChanges';
 import { ReadingInput } from './ReadingInput';
 import { ResultButtons } from './ResultButtons';
 
@@ -19,7 +21,7 @@ interface AnswerCardProps {
   visitId: string;
   answerIndex: number;
   highlightsIncomplete: boolean;
-  onAddPhoto(): void;
+  onAddPhoto(answerIndex: number): void;
 }
 
 /** Subscribes to its own answer, so that a tap re-renders one card. */
@@ -33,6 +35,10 @@ export const AnswerCard = memo(function AnswerCardContent({
   const { tw } = useTheme();
   const editDraft = useEditDraft(visitId);
   const answer = useDraftValue(visitId, draft => draft.answers[answerIndex]);
+  const openFault = useDraftValue(
+    visitId,
+    draft => answer && findOpenFault(draft.building, answer),
+  );
   const [isCommenting, setIsCommenting] = useRecyclingState(false, [
     answerIndex,
   ]);
@@ -64,6 +70,7 @@ export const AnswerCard = memo(function AnswerCardContent({
           />
         )}
       </View>
+      {openFault && <OpenFaultNote fault={openFault} />}
       <ResultButtons
         label={answer.text}
         value={answer.result}
@@ -80,7 +87,7 @@ export const AnswerCard = memo(function AnswerCardContent({
           visitId={visitId}
           answer={answer}
           reportsEmpty={highlightsIncomplete}
-          onChange={readingText => changeAnswer({ readingText })}
+          onChange={changeAnswer}
         />
       )}
       {showsComment && (
@@ -99,9 +106,15 @@ export const AnswerCard = memo(function AnswerCardContent({
             <IconButton
               icon="camera-plus-outline"
               label={t('media.addPhoto')}
-              onPress={onAddPhoto}
+              onPress={() => onAddPhoto(answerIndex)}
             />
           }
+        />
+      )}
+      {answer.photoKeys.length > 0 && (
+        <PhotoGrid
+          remoteKeys={answer.photoKeys}
+          onRemove={remoteKey => editDraft(removePhoto(remoteKey))}
         />
       )}
     </Card>

@@ -16,7 +16,7 @@ interface ChecklistListProps {
   visitId: string;
   initialAnswerIndex: number;
   highlightsIncomplete: boolean;
-  onAddPhoto(): void;
+  onAddPhoto(answerIndex: number): void;
 }
 
 export const ChecklistList = memo(function ChecklistListContent({

@@ -9,7 +9,7 @@ import { useDraftValue } from '../hooks/useDraft';
 import { useEditDraft } from '../hooks/useEditDraft';
 import { countCompleteAnswers } from '../utils/checklist';
 import type { EquipmentRow } from '../utils/checklistRows';
-import { markUnansweredOk } from '../utils/draftChanges';
+import { canMarkOk, markUnansweredOk } from '../utils/draftChanges';
 import { EquipmentHeader } from './EquipmentHeader';
 
 interface EquipmentProgressProps {
@@ -28,7 +28,7 @@ export function EquipmentProgress({ visitId, row }: EquipmentProgressProps) {
     countCompleteAnswers(getAnswers(draft)),
   );
   const hasUnanswered = useDraftValue(visitId, draft =>
-    getAnswers(draft).some(answer => answer.result === null),
+    getAnswers(draft).some(answer => canMarkOk(draft, answer)),
   );
   const isComplete = checkedCount === row.answerCount;
   return (

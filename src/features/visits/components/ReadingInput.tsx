@@ -1,24 +1,33 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findComparableReading, useMeterFormat } from '@/features/meters';
 import { READING_RULES } from '@/features/workspace';
 import type { DraftAnswer } from '@/services/drafts/types';
-import { DecimalInput, Text } from '@/shared/components';
-import { useFormat } from '@/shared/hooks';
+import {
+  DecimalInput,
+  InlineMessage,
+  SwitchRow,
+  Text,
+} from '@/shared/components';
+import { useAnnouncement, useFormat } from '@/shared/hooks';
 import { getDecimalErrorMessage, parseDecimal } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
+import { findLastReading } from '../utils/readings';
 
 const MAX_READING_TEXT_LENGTH = 30;
+// The first digits of a correct reading would each raise a warning.
+const WARNING_DELAY_MS = 700;
 
 interface ReadingInputProps {
   visitId: string;
   answer: DraftAnswer;
   /** An empty reading is an error only after a blocked close. */
   reportsEmpty: boolean;
-  onChange(readingText: string): void;
+  onChange(changes: Partial<DraftAnswer>): void;
 }
 
 export function ReadingInput({
@@ -31,12 +40,19 @@ export function ReadingInput({
   const { tw } = useTheme();
   const { formatDecimal, formatShortDate } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
-  const lastReading = useDraftValue(
-    visitId,
-    ({ building }) =>
-      building.equipment.find(({ id }) => id === answer.equipmentId)
-        ?.lastReadings[answer.itemId],
+  const { formatRange, formatWarnings } = useMeterFormat();
+  const lastReading = useDraftValue(visitId, ({ building }) =>
+    findComparableReading(answer, findLastReading(building, answer)),
   );
+  const [settledText, setSettledText] = useState(answer.readingText);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setSettledText(answer.readingText),
+      WARNING_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [answer.readingText]);
 
   function getErrorText(): string | null {
     const { error } = parseDecimal(answer.readingText, READING_RULES);
@@ -51,6 +67,13 @@ export function ReadingInput({
   }
 
   const errorText = getErrorText();
+  const rangeText = formatRange(answer);
+  const warningText =
+    settledText === answer.readingText ? formatWarnings(answer) : '';
+  useAnnouncement(warningText);
+  const offersReplacement =
+    answer.meterReplaced ||
+    (warningText !== '' && answer.cumulative && lastReading !== undefined);
   return (
     <View style={tw`gap-1.5`}>
       <DecimalInput
@@ -62,27 +85,40 @@ export function ReadingInput({
         maxLength={MAX_READING_TEXT_LENGTH}
         returnKeyType="done"
         hasError={errorText !== null}
-        onChangeText={onChange}
+        onChangeText={readingText => onChange({ readingText })}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
-      {(errorText !== null || lastReading) && (
+      {errorText !== null && (
+        <Text variant="secondaryStrong" color="danger">
+          {errorText}
+        </Text>
+      )}
+      {(rangeText !== null || lastReading) && (
         <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
-          <Text variant="secondaryStrong" color="danger">
-            {errorText}
-          </Text>
+          <Text variant="secondary">{rangeText}</Text>
           {lastReading && (
             <Text variant="secondary">
               {t('visits.checklist.lastReading', {
-                reading: formatDecimal(
-                  lastReading.reading,
-                  lastReading.unit === answer.unit ? null : lastReading.unit,
-                ),
+                reading: formatDecimal(lastReading.reading),
                 date: formatShortDate(lastReading.readAt),
               })}
             </Text>
           )}
         </View>
+      )}
+      <InlineMessage
+        tone="warning"
+        title={t('meters.checkReading')}
+        message={warningText}
+      />
+      {offersReplacement && (
+        <SwitchRow
+          label={t('meters.newMeter')}
+          hint={t('meters.newMeterHint')}
+          value={answer.meterReplaced}
+          onChange={meterReplaced => onChange({ meterReplaced })}
+        />
       )}
     </View>
   );

@@ -9,7 +9,7 @@ import { useChecklist } from '../hooks/useChecklist';
 
 export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
   const { visitId, scrollRequest, highlightsIncomplete = false } = route.params;
-  const { photoMenu, photos, error } = useChecklist(
+  const { photoMenu, choosePhotoSource, photos, error } = useChecklist(
     visitId,
     highlightsIncomplete,
   );
@@ -33,7 +33,7 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
           visitId={visitId}
           initialAnswerIndex={scrollRequest?.answerIndex ?? 0}
           highlightsIncomplete={highlightsIncomplete}
-          onAddPhoto={photoMenu.open}
+          onAddPhoto={choosePhotoSource}
         />
       </StepScreen>
       <PhotoSourceMenu

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import { READING_RULES } from '@/features/workspace';
-import type { Building, Template, Visit } from '@/services/api/types';
+import type { Answer, Building, Template } from '@/services/api/types';
 import type { DraftAnswer } from '@/services/drafts/types';
 import { EQUIPMENT_KINDS } from '@/shared/constants';
 import { parseDecimal } from '@/shared/utils';
 
-export type Answer = Visit['answers'][number];
+export type { Answer };
 export type AnswerResult = Answer['result'];
 export type EquipmentSnapshot = Pick<
   Answer,
@@ -40,9 +40,15 @@ export function buildChecklist(
         text: item.text,
         needsReading: item.needsReading,
         unit: item.unit,
+        cumulative: item.cumulative,
+        expectedMin: item.expectedMin,
+        expectedMax: item.expectedMax,
         result: null,
         readingText: '',
+        meterReplaced: false,
+        warnings: [],
         comment: '',
+        photoKeys: [],
       })),
     );
   });

@@ -35,7 +35,14 @@ export function getActNumber({ id, job }: VisitDraft): string {
 
 /** Throws for an incomplete answer. */
 export function toAnswer(draftAnswer: DraftAnswer): Answer {
-  const { readingText, result, comment, ...snapshot } = draftAnswer;
+  const {
+    readingText,
+    result,
+    comment,
+    expectedMin,
+    expectedMax,
+    ...snapshot
+  } = draftAnswer;
   if (result === null || !isAnswerComplete(draftAnswer)) {
     throw new Error(`answer ${getAnswerKey(draftAnswer)} is incomplete`);
   }

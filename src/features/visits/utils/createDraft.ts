@@ -4,6 +4,7 @@ import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
 import { createId } from '@/services/runtime/createId';
 
 import { type Answer, buildChecklist, getAnswerKey } from './checklist';
+import { addWarnings } from './readings';
 
 export interface VisitSources {
   job: Job;
@@ -44,6 +45,8 @@ export function getStartBlocker(
 function prefillAnswers(
   checklist: DraftAnswer[],
   rejectedAnswers: Answer[],
+  building: Building,
+  now: Date,
 ): DraftAnswer[] {
   const answersByKey = new Map(
     rejectedAnswers.map(answer => [getAnswerKey(answer), answer]),
@@ -53,9 +56,14 @@ function prefillAnswers(
     if (!rejectedAnswer) {
       return answer;
     }
-    const { result, comment, reading, unit } = rejectedAnswer;
+    const { result, comment, photoKeys, reading, meterReplaced, unit } =
+      rejectedAnswer;
     const readingText = unit === answer.unit ? (reading ?? '') : '';
-    return { ...answer, result, comment, readingText };
+    return addWarnings(
+      { ...answer, result, comment, photoKeys, readingText, meterReplaced },
+      building,
+      now,
+    );
   });
 }
 
@@ -72,6 +80,8 @@ export function createDraft(
     answers: prefillAnswers(
       buildChecklist(template, copies.building),
       rejectedVisit?.answers ?? [],
+      copies.building,
+      now,
     ),
     materials: (rejectedVisit?.materials ?? []).map(material => ({
       ...material,

@@ -1,5 +1,6 @@
 import { max } from 'date-fns';
 
+import { findOpenFault } from '@/features/faults';
 import { limits } from '@/services/api/generated/limits';
 import type {
   DraftAnswer,
@@ -7,6 +8,8 @@ import type {
   DraftPhoto,
   VisitDraft,
 } from '@/services/drafts/types';
+
+import { addWarnings } from './readings';
 
 export type DraftChange = (draft: VisitDraft) => VisitDraft;
 
@@ -32,9 +35,16 @@ export function updateAnswer(
   return draft => ({
     ...draft,
     answers: draft.answers.map((answer, index) =>
-      index === answerIndex ? { ...answer, ...changes } : answer,
+      index === answerIndex
+        ? addWarnings({ ...answer, ...changes }, draft.building, new Date())
+        : answer,
     ),
   });
+}
+
+/** An OK closes an open fault, so that item needs a tap of its own. */
+export function canMarkOk(draft: VisitDraft, answer: DraftAnswer): boolean {
+  return answer.result === null && !findOpenFault(draft.building, answer);
 }
 
 /** `endIndex` is exclusive. */
@@ -45,7 +55,7 @@ export function markUnansweredOk(
   return draft => ({
     ...draft,
     answers: draft.answers.map((answer, index) =>
-      index >= startIndex && index < endIndex && answer.result === null
+      index >= startIndex && index < endIndex && canMarkOk(draft, answer)
         ? { ...answer, result: 'ok' }
         : answer,
     ),
@@ -63,10 +73,35 @@ export function addPhotos(remoteKeys: string[]): DraftChange {
   });
 }
 
+/** The photos belong to the visit too, and count toward its limit. */
+export function addAnswerPhotos(
+  answerIndex: number,
+  remoteKeys: string[],
+): DraftChange {
+  return draft => {
+    const nextDraft = addPhotos(remoteKeys)(draft);
+    const photoKeys = [
+      ...(draft.answers[answerIndex]?.photoKeys ?? []),
+      ...nextDraft.photos
+        .slice(draft.photos.length)
+        .map(photo => photo.remoteKey),
+    ];
+    return updateAnswer(answerIndex, { photoKeys })(nextDraft);
+  };
+}
+
 export function removePhoto(remoteKey: string): DraftChange {
   return draft => ({
     ...draft,
     photos: draft.photos.filter(photo => photo.remoteKey !== remoteKey),
+    answers: draft.answers.map(answer =>
+      answer.photoKeys.includes(remoteKey)
+        ? {
+            ...answer,
+            photoKeys: answer.photoKeys.filter(key => key !== remoteKey),
+          }
+        : answer,
+    ),
   });
 }
 

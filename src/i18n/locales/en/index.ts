@@ -7,8 +7,10 @@ import company from './company.json';
 import departments from './departments.json';
 import device from './device.json';
 import errors from './errors.json';
+import faults from './faults.json';
 import jobs from './jobs.json';
 import media from './media.json';
+import meters from './meters.json';
 import more from './more.json';
 import notices from './notices.json';
 import quotes from './quotes.json';
@@ -32,8 +34,10 @@ export const en = {
   departments,
   device,
   errors,
+  faults,
   jobs,
   media,
+  meters,
   more,
   notices,
   quotes,
