@@ -15,6 +15,8 @@ from plantroom.imports.table import shorten_text
 _UNICODE_ENCODINGS = [encoding for encoding in TextEncoding if encoding.startswith("utf")]
 _LEGACY_ENCODINGS = [encoding for encoding in TextEncoding if encoding not in _UNICODE_ENCODINGS]
 _GUESSED_ENCODINGS = [encoding.value for encoding in TextEncoding if encoding[:3] in ("utf", "cp1")]
+# Lists of names and codes exceed the default of 0.2, which rejects even a file with a BOM.
+_MAX_CHAOS_RATIO = 1.0
 
 _NON_ASCII_WORD = re.compile(rb"\w{0,20}[\x80-\xff][\w\x80-\xff]{0,20}")
 _SAMPLE_WORD_COUNT = 6
@@ -47,7 +49,10 @@ def decode_text(content: bytes, encoding: TextEncoding | None) -> DecodedText:
     """Decode `content` as `encoding`, or as charset-normalizer's guess if that is None."""
     if encoding is None:
         guess = from_bytes(
-            content, cp_isolation=_GUESSED_ENCODINGS, preemptive_behaviour=False
+            content,
+            cp_isolation=_GUESSED_ENCODINGS,
+            preemptive_behaviour=False,
+            threshold=_MAX_CHAOS_RATIO,
         ).best()
         if guess is None:
             raise ApiError(
@@ -66,14 +71,16 @@ def decode_text(content: bytes, encoding: TextEncoding | None) -> DecodedText:
 
 
 def list_encoding_options(content: bytes) -> list[EncodingOption]:
-    """Return each legacy encoding that can decode `content`, with the same words in each."""
+    """Return each encoding that can decode `content`, with the same words in each.
+
+    UTF-8 is among them, since the guess for a short UTF-8 file can be a legacy encoding.
+    """
     matches = islice(_NON_ASCII_WORD.finditer(content), _SAMPLE_SEARCH_WORD_COUNT)
     words = list(dict.fromkeys(match[0] for match in matches))[:_SAMPLE_WORD_COUNT]
-    distinct_bytes = bytes(set(content))
     options = []
-    for encoding in _LEGACY_ENCODINGS:
+    for encoding in (TextEncoding.UTF_8, *_LEGACY_ENCODINGS):
         with suppress(UnicodeDecodeError):
-            distinct_bytes.decode(encoding)
-            sample = shorten_text(b", ".join(words).decode(encoding))
+            content.decode(encoding)
+            sample = shorten_text(b", ".join(words).decode(encoding, errors="ignore"))
             options.append(EncodingOption(encoding=encoding, sample=sample))
     return options

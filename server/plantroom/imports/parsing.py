@@ -105,7 +105,7 @@ def _add_csv(parsed_file: ParsedFile, content: bytes, encoding: TextEncoding | N
     parsed_file.encoding = decoded_text.encoding
     if table := read_csv_table(decoded_text.text):
         _add_table(parsed_file, table)
-    if decoded_text.is_legacy:
+    if decoded_text.is_legacy or encoding == TextEncoding.UTF_8:
         parsed_file.encoding_options = list_encoding_options(content)
 
 

@@ -19,6 +19,7 @@ _MAX_LENGTH_BY_COLUMN = {
     ImportColumn.SERIAL: limits.MAX_SERIAL_LENGTH,
 }
 _INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u2060\ufeff]")
+_PLAIN_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2011\u2013\u2014", "''\"\"---")
 _UNSTORABLE_CHARACTERS = re.compile("[\0\ud800-\udfff]")
 
 
@@ -44,8 +45,8 @@ def clean_text(text: str, *, is_multiline: bool = False) -> str:
 
 
 def create_match_key(*texts: str) -> tuple[str, ...]:
-    """Return a key that is equal for texts that differ only in case or spacing."""
-    return tuple(clean_text(text).casefold() for text in texts)
+    """Return a key that is equal for texts that differ only in case, spacing or typography."""
+    return tuple(clean_text(text).translate(_PLAIN_PUNCTUATION).casefold() for text in texts)
 
 
 def validate_header(header: Header) -> list[RowError]:

@@ -103,7 +103,7 @@ class ImportResult(ResponseModel):
     dry_run: bool
     encoding: TextEncoding | None = Field(description="Null for XLSX.")
     encoding_options: list[EncodingOption] = Field(
-        description="Empty unless the import needs the `encoding` parameter."
+        description="If there are any, the import must pass one of them as `encoding`."
     )
     row_count: int
     duplicate_row_count: int = Field(description="Rows that repeat an earlier row's equipment.")

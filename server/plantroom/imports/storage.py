@@ -75,7 +75,7 @@ def _create_statements(company_id: UUID, changes: Sequence[BuildingChange]) -> l
         for change in changes
         for unit_change in change.unit_changes
     ]
-    upserts = [
+    upserts: list[tuple[type[SQLModel], list[dict[str, Any]], Sequence[str]]] = [
         (Building, building_rows, ("notes", "version", "revision")),
         (Equipment, unit_rows, ("label", "serial")),
     ]

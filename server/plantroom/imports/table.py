@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from plantroom import limits
 from plantroom.imports.schemas import ImportColumn, RowError, RowErrorCause
-from plantroom.imports.vocabulary import find_column
+from plantroom.imports.vocabulary import find_column, get_header_priority
 
 REQUIRED_COLUMNS = (ImportColumn.NAME, ImportColumn.ADDRESS)
 
@@ -74,6 +74,21 @@ def shorten_text(text: str) -> str:
     return f"{start}…" if is_long else start
 
 
+def _create_header(row: Row) -> Header:
+    texts = [cell.text for cell in row.cells[: limits.MAX_IMPORT_COLUMNS]]
+    columns = [find_column(text) for text in texts]
+    for column in set(columns) - {None, *REQUIRED_COLUMNS}:
+        priority_by_index = {
+            index: get_header_priority(text)
+            for index, text in enumerate(texts)
+            if columns[index] == column
+        }
+        for index, priority in priority_by_index.items():
+            if priority > min(priority_by_index.values()):
+                columns[index] = None
+    return Header(row, columns)
+
+
 def find_table(rows: Iterator[Row], *, allows_extra_cells: bool) -> Table | None:
     """Skip to the first row that names the required columns, or else to the closest match.
 
@@ -82,8 +97,7 @@ def find_table(rows: Iterator[Row], *, allows_extra_cells: bool) -> Table | None
     filled_rows = (row for row in rows if not row.is_empty)
     best_header = None
     for row in islice(filled_rows, limits.IMPORT_HEADER_SEARCH_ROWS):
-        cells = row.cells[: limits.MAX_IMPORT_COLUMNS]
-        header = Header(row, [find_column(cell.text) for cell in cells])
+        header = _create_header(row)
         if best_header is None or header.rank > best_header.rank:
             best_header = header
         if not header.missing_columns:

@@ -36,6 +36,12 @@ _COLUMN_BY_TERM = {
     for column, terms in vocabulary.columns.items()
     for term in terms
 }
+_PRIORITY_BY_TERM = {
+    _normalize_term(term): index
+    for vocabulary in VOCABULARIES.values()
+    for terms in vocabulary.columns.values()
+    for index, term in enumerate(terms)
+}
 _KIND_BY_TERM = {
     _normalize_term(term): kind
     for vocabulary in VOCABULARIES.values()
@@ -46,6 +52,11 @@ _KIND_BY_TERM = {
 
 def find_column(header_text: str) -> ImportColumn | None:
     return _COLUMN_BY_TERM.get(_normalize_term(header_text))
+
+
+def get_header_priority(header_text: str) -> int:
+    """Return the index of a known `header_text` among its column's synonyms."""
+    return _PRIORITY_BY_TERM[_normalize_term(header_text)]
 
 
 def find_kind(text: str) -> EquipmentKind | None:

@@ -12,7 +12,7 @@ export function getChangedBuildingCount(result: ImportResult): number {
   return result.buildingCounts.created + result.buildingCounts.updated;
 }
 
-/** Returns the legacy encoding under which the user saw the preview. */
+/** Returns the encoding that the user saw, if the file left it open. */
 export function getConfirmedEncoding(
   preview: ImportResult,
 ): TextEncoding | undefined {
