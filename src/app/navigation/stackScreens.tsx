@@ -26,6 +26,7 @@ import { PdfDocumentScreen, PhotoGalleryScreen } from '@/features/media';
 import { NoticesScreen } from '@/features/notices';
 import { PlanFormScreen, PlansScreen } from '@/features/plans';
 import { FaultQuoteFormScreen, QuoteFormScreen } from '@/features/quotes';
+import { ReportsScreen } from '@/features/reports';
 import {
   ScheduleRequestFormScreen,
   ScheduleRequestScreen,
@@ -91,6 +92,7 @@ export const signedInScreens = (
     <Stack.Screen name="Faults" component={FaultsScreen} />
     <Stack.Screen name="FaultQuoteForm" component={FaultQuoteFormScreen} />
     <Stack.Screen name="BookEntryForm" component={BookEntryFormScreen} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
     <Stack.Screen name="Templates" component={TemplatesScreen} />
     <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
     <Stack.Screen name="Users" component={UsersScreen} />

@@ -3,7 +3,11 @@ export { PhotoGrid } from './components/PhotoGrid';
 export { PhotoProblemMessage } from './components/PhotoProblemMessage';
 export { PhotoSourceMenu } from './components/PhotoSourceMenu';
 export { useAddPhotos } from './hooks/useAddPhotos';
-export { useShareDownload } from './hooks/useShareDownload';
-export { useSharePdf } from './hooks/useSharePdf';
+export {
+  type SharedDownload,
+  useShareDownload,
+} from './hooks/useShareDownload';
+export { useShareFile } from './hooks/useShareFile';
+export { createPdfFileName, useSharePdf } from './hooks/useSharePdf';
 export { PdfDocumentScreen } from './screens/PdfDocumentScreen';
 export { PhotoGalleryScreen } from './screens/PhotoGalleryScreen';

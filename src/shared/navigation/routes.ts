@@ -38,6 +38,8 @@ export type RootStackParamList = {
   BookEntryForm: { buildingId: string };
   BuildingForm: { buildingId?: string } | undefined;
 
+  Reports: undefined;
+
   Templates: undefined;
   TemplateForm: { templateId?: string } | undefined;
 

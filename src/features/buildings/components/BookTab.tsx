@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ShareBookButton } from '@/features/reports';
 import { PagedList, useIsManager, useUnsentItems } from '@/features/workspace';
 import {
   type BookEntry,
@@ -78,6 +79,7 @@ export function BookTab({ building, header }: BuildingTabProps) {
               }
             />
           )}
+          {query.data?.length ? <ShareBookButton building={building} /> : null}
         </>
       }
       query={query}

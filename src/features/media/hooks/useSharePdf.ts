@@ -6,7 +6,7 @@ import { useToast } from '@/shared/components';
 // Leaves room for the extension within the 255-byte limit of a file name.
 const MAX_FILE_NAME_LENGTH = 60;
 
-function createFileName(title: string): string {
+export function createPdfFileName(title: string): string {
   const characters = Array.from(title.replace(/[\\/:*?"<>|#%]/g, '-'));
   return `${characters.slice(0, MAX_FILE_NAME_LENGTH).join('')}.pdf`;
 }
@@ -24,7 +24,7 @@ export function useSharePdf(): (
     try {
       await share.shareFile({
         path: await media.ensureLocal(remoteKey),
-        name: createFileName(title),
+        name: createPdfFileName(title),
         mimeType: 'application/pdf',
       });
     } catch (error) {

@@ -34,6 +34,12 @@ const MENU_SECTIONS: MenuSection[] = [
         roles: MANAGER_ROLES,
       },
       { route: 'Plans', icon: 'repeat', tone: 'info', roles: MANAGER_ROLES },
+      {
+        route: 'Reports',
+        icon: 'chart-bar',
+        tone: 'success',
+        roles: MANAGER_ROLES,
+      },
       { route: 'Uploads', icon: 'cloud-upload-outline', tone: 'warning' },
     ],
   },

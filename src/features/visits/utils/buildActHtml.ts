@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { i18n } from '@/i18n';
-import { isLanguageCode } from '@/i18n/locales';
-import { resolveLocale } from '@/i18n/resolveLocale';
-import type { Company } from '@/services/api/types';
 import type { VisitDraft } from '@/services/drafts/types';
-import { createFormatter } from '@/shared/utils/formatter';
+import {
+  createDocumentFormat,
+  type DocumentFormat,
+} from '@/shared/documents/format';
+import { type Html, markup } from '@/shared/documents/html';
+import { renderDocument, renderFact } from '@/shared/documents/layout';
 import { joinDetails } from '@/shared/utils/text';
 
-import { ACT_CSS } from './actStyles';
 import {
   type Answer,
   getEquipmentName,
@@ -16,61 +16,21 @@ import {
   groupAnswers,
 } from './checklist';
 import { getActNumber, toAnswer } from './closing';
-import { type Html, markup } from './html';
 
 const PHOTOS_PER_ROW = 4;
 
-type ActFormat = ReturnType<typeof createActFormat>;
-
-/** The act follows the company's language and time zone, not the phone's. */
-function createActFormat(company: Company, now: Date) {
-  const { language, locale } = resolveLocale(
-    [],
-    isLanguageCode(company.language) ? company.language : null,
-  );
-  const t = i18n.getFixedT(language);
-  const { timeZone } = company;
-  const { formatDateWith, formatDecimal } = createFormatter({
-    locale,
-    uses24HourClock: true,
-    now,
-    t,
-  });
-  return {
-    t,
-    language,
-    formatDecimal,
-    formatDate: (instant: string) =>
-      formatDateWith(instant, {
-        day: 'numeric',
-        month: 'long',
-        year: 'numeric',
-        timeZone,
-      }),
-    formatTime: (instant: string) =>
-      formatDateWith(instant, {
-        hour: '2-digit',
-        minute: '2-digit',
-        hourCycle: 'h23',
-        timeZone,
-      }),
-  };
-}
-
-function formatDateTime(instant: string, format: ActFormat): string {
+function formatDateTime(instant: string, format: DocumentFormat): string {
   return `${format.formatDate(instant)}, ${format.formatTime(instant)}`;
 }
 
-function formatPeriod(start: string, end: string, format: ActFormat): string {
+function formatPeriod(
+  start: string,
+  end: string,
+  format: DocumentFormat,
+): string {
   return format.formatDate(start) === format.formatDate(end)
     ? `${format.formatTime(start)}–${format.formatTime(end)}`
     : `${formatDateTime(start, format)} – ${formatDateTime(end, format)}`;
-}
-
-function renderFact(label: string, value: string, detail = ''): Html {
-  return markup`<div class="fact">
-    <p class="muted">${label}</p><p><b>${value}</b></p><p>${detail}</p>
-  </div>`;
 }
 
 function renderTextSection(title: string, text: string): Html | false {
@@ -89,7 +49,7 @@ function renderEquipment(answer: Answer, t: TFunction): Html {
 function renderAnswerRow(
   answer: Answer,
   isFirstOfGroup: boolean,
-  { t, formatDecimal }: ActFormat,
+  { t, formatDecimal }: DocumentFormat,
 ): Html {
   const reading = getShownReading(answer);
   const value = joinDetails(
@@ -103,7 +63,7 @@ function renderAnswerRow(
   </tr>`;
 }
 
-function renderChecklist(answers: Answer[], format: ActFormat): Html {
+function renderChecklist(answers: Answer[], format: DocumentFormat): Html {
   const { t } = format;
   const rows = groupAnswers(answers).map(group =>
     group.answers.map((answer, index) =>
@@ -123,7 +83,7 @@ function renderChecklist(answers: Answer[], format: ActFormat): Html {
 
 function renderMaterials(
   { materials }: VisitDraft,
-  { t, formatDecimal }: ActFormat,
+  { t, formatDecimal }: DocumentFormat,
 ): Html {
   const rows = materials.map(
     ({ name, quantity, unit }) =>
@@ -154,7 +114,7 @@ function renderPhotos(thumbnails: (string | null)[], t: TFunction): Html {
 }
 
 /** It names the act, because it may stand alone on the last page. */
-function renderSignature(draft: VisitDraft, format: ActFormat): Html {
+function renderSignature(draft: VisitDraft, format: DocumentFormat): Html {
   const { signature, signerName } = draft;
   const { t } = format;
   const name = signerName.trim();
@@ -184,37 +144,30 @@ export interface ActContent {
 /** Returns the act as a self-contained A4 document. */
 export function buildActHtml({ draft, thumbnails, now }: ActContent): string {
   const { job, building, company } = draft;
-  const format = createActFormat(company, now);
+  const format = createDocumentFormat(company, now);
   const { t } = format;
   const number = getActNumber(draft);
   const closedAt = draft.signature?.signedAt ?? now.toISOString();
-  return markup`<!DOCTYPE html>
-<html lang="${format.language}">
-<head>
-  <meta charset="utf-8">
-  <title>${t('visits.act.documentTitle', { number })}</title>
-  <style>${{ markup: ACT_CSS }}</style>
-</head>
-<body>
-  <header>
-    <div>
-      <h1>${t('visits.document.title')}</h1>
-      <p>${joinDetails(t('visits.document.number', { number }), format.formatDate(closedAt))}</p>
+  return renderDocument({
+    language: format.language,
+    title: t('visits.act.documentTitle', { number }),
+    heading: t('visits.document.title'),
+    subheading: joinDetails(
+      t('visits.document.number', { number }),
+      format.formatDate(closedAt),
+    ),
+    companyName: company.name,
+    body: markup`<div class="facts">
+      ${renderFact(t('visits.document.building'), building.name, building.address)}
+      ${renderFact(t('visits.document.job', { number: job.number }), job.title)}
+      ${renderFact(t('visits.document.technician'), draft.technicianName)}
+      ${renderFact(t('visits.document.onSite'), formatPeriod(draft.startedAt, closedAt, format))}
     </div>
-    <p class="company">${company.name}</p>
-  </header>
-  <div class="facts">
-    ${renderFact(t('visits.document.building'), building.name, building.address)}
-    ${renderFact(t('visits.document.job', { number: job.number }), job.title)}
-    ${renderFact(t('visits.document.technician'), draft.technicianName)}
-    ${renderFact(t('visits.document.onSite'), formatPeriod(draft.startedAt, closedAt, format))}
-  </div>
-  ${renderTextSection(t('visits.act.workSummary'), draft.workSummary)}
-  ${draft.answers.length > 0 && renderChecklist(draft.answers.map(toAnswer), format)}
-  ${draft.materials.length > 0 && renderMaterials(draft, format)}
-  ${thumbnails.length > 0 && renderPhotos(thumbnails, t)}
-  ${renderTextSection(t('visits.act.clientRemarks'), draft.clientRemarks)}
-  ${renderSignature(draft, format)}
-</body>
-</html>`.markup;
+    ${renderTextSection(t('visits.act.workSummary'), draft.workSummary)}
+    ${draft.answers.length > 0 && renderChecklist(draft.answers.map(toAnswer), format)}
+    ${draft.materials.length > 0 && renderMaterials(draft, format)}
+    ${thumbnails.length > 0 && renderPhotos(thumbnails, t)}
+    ${renderTextSection(t('visits.act.clientRemarks'), draft.clientRemarks)}
+    ${renderSignature(draft, format)}`,
+  });
 }

@@ -16,6 +16,7 @@ import notices from './notices.json';
 import quotes from './quotes.json';
 import plans from './plans.json';
 import reminders from './reminders.json';
+import reports from './reports.json';
 import schedule from './schedule.json';
 import templates from './templates.json';
 import uploads from './uploads.json';
@@ -43,6 +44,7 @@ export const en = {
   quotes,
   plans,
   reminders,
+  reports,
   schedule,
   templates,
   uploads,

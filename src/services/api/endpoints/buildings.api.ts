@@ -1,4 +1,5 @@
 import { readData, type ApiClient } from '../client';
+import { limits } from '../generated/limits';
 import type { Act, Page, Schemas } from '../types';
 import { createWriteRequest } from '../writeRequest';
 
@@ -41,12 +42,28 @@ export function fetchBookPage(
   api: ApiClient,
   id: string,
   cursor: string | undefined,
+  limit?: number,
 ): Promise<Page<BookEntry>> {
   return readData(
     api.GET('/buildings/{id}/book', {
-      params: { path: { id }, query: { cursor } },
+      params: { path: { id }, query: { cursor, limit } },
     }),
   );
+}
+
+/** Returns every entry, oldest first. */
+export async function fetchWholeBook(
+  api: ApiClient,
+  id: string,
+): Promise<BookEntry[]> {
+  const entries: BookEntry[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchBookPage(api, id, cursor, limits.maxPageSize);
+    entries.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return entries.reverse();
 }
 
 export function fetchHistoryPage(

@@ -1,7 +1,7 @@
 import { lightColors as colors } from '@/theme/colors';
 
-/** The act is printed on white, whatever the phone's colour scheme. */
-export const ACT_CSS = `
+/** A document is printed on white, whatever the phone's colour scheme. */
+export const DOCUMENT_CSS = `
 @page {
   size: A4; margin: 12mm 12mm 15mm;
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px sans-serif; color: ${colors.muted}; }
@@ -31,6 +31,7 @@ tr { page-break-inside: avoid; }
 th, td { padding: 6px 12px 6px 0; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.border}; }
 th { font-size: 11px; font-weight: 600; color: ${colors.muted}; border-bottom-color: ${colors.muted}; }
 th.equipment { width: 27%; }
+th.narrow { width: 22%; }
 th.value { width: 23%; }
 .value { padding-right: 0; text-align: right; }
 td.value { font-weight: 700; }

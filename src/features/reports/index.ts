@@ -1,0 +1,2 @@
+export { ShareBookButton } from './components/ShareBookButton';
+export { ReportsScreen } from './screens/ReportsScreen';
