@@ -15,6 +15,7 @@ import {
 } from '@/features/clientRequests';
 import { CompanySettingsScreen } from '@/features/company';
 import { DepartmentsScreen } from '@/features/departments';
+import { ImportScreen } from '@/features/imports';
 import { FaultsScreen } from '@/features/faults';
 import {
   JobFormScreen,
@@ -84,6 +85,7 @@ export const signedInScreens = (
     <Stack.Screen name="JobHistory" component={JobHistoryScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />
     <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Buildings" component={BuildingsScreen} />
     <Stack.Screen name="MyTable" component={MyTableScreen} />
     <Stack.Screen name="BuildingDetail" component={BuildingDetailScreen} />

@@ -31,6 +31,7 @@ export type RootStackParamList = {
 
   Buildings: undefined;
   MyTable: undefined;
+  Import: undefined;
   BuildingDetail: { buildingId: string };
   EquipmentDetail: { buildingId: string; equipmentId: string };
   Faults: { buildingId: string; firstFaultId?: string };

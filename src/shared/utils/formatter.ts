@@ -158,6 +158,10 @@ export function createFormatter({
   }
 
   /** `€2,480.00` */
+  function formatCount(count: number): string {
+    return formatNumberWith(count, {});
+  }
+
   function formatMoney(amount: string, currency: string): string {
     return formatNumberWith(Number(amount), { style: 'currency', currency });
   }
@@ -173,6 +177,7 @@ export function createFormatter({
     formatTimeRange,
     formatDuration,
     formatDecimal,
+    formatCount,
     formatMoney,
   };
 }

@@ -19,10 +19,18 @@ export function BuildingsScreen() {
         onPress: () => navigation.navigate('BuildingForm'),
       }
     : undefined;
+  const importAction = isManager
+    ? {
+        icon: 'table-arrow-down' as const,
+        label: t('imports.open'),
+        onPress: () => navigation.navigate('Import'),
+      }
+    : undefined;
 
   return (
     <TabScreen
       title={t('buildings.title')}
+      action={importAction}
       isScrollable={false}
       fab={!isArchived && search.totalCount > 0 ? createAction : undefined}
       toolbar={
@@ -65,6 +73,7 @@ export function BuildingsScreen() {
                   : 'buildings.empty.message',
               )}
               action={createAction}
+              secondaryAction={importAction}
             />
           )
         }

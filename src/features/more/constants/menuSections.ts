@@ -65,6 +65,12 @@ const MENU_SECTIONS: MenuSection[] = [
         roles: MANAGER_ROLES,
       },
       {
+        route: 'Import',
+        icon: 'table-arrow-down',
+        tone: 'primary',
+        roles: MANAGER_ROLES,
+      },
+      {
         route: 'CompanySettings',
         icon: 'cog-outline',
         tone: 'neutral',

@@ -8,6 +8,7 @@ import departments from './departments.json';
 import device from './device.json';
 import errors from './errors.json';
 import faults from './faults.json';
+import imports from './imports.json';
 import jobs from './jobs.json';
 import media from './media.json';
 import meters from './meters.json';
@@ -36,6 +37,7 @@ export const en = {
   device,
   errors,
   faults,
+  imports,
   jobs,
   media,
   meters,

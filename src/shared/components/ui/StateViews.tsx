@@ -16,6 +16,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
@@ -24,6 +25,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps) {
   const { tw } = useTheme();
   return (
@@ -40,6 +42,13 @@ export function EmptyState({
         {message}
       </Text>
       {action && <Button style={tw`mt-5 max-w-full px-6`} {...action} />}
+      {secondaryAction && (
+        <Button
+          variant="plain"
+          style={tw`mt-2 max-w-full`}
+          {...secondaryAction}
+        />
+      )}
     </View>
   );
 }
