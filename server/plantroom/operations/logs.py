@@ -7,6 +7,7 @@ address, so neither is written. Pass an exception as a log argument or as `exc_i
 import logging
 import os
 import sys
+import threading
 import traceback
 from collections.abc import Iterable, Iterator
 
@@ -83,6 +84,10 @@ def create_log_formatter() -> logging.Formatter:
     )
 
 
+def _log_uncaught_exception(error: BaseException | None) -> None:
+    logging.getLogger(__name__).critical("uncaught exception", exc_info=error)
+
+
 def configure_logging() -> None:
     """Write the application's events and the libraries' warnings to standard output."""
     handler = logging.StreamHandler(sys.stdout)
@@ -90,5 +95,7 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger(_APPLICATION_LOGGER).setLevel(logging.INFO)
     logging.captureWarnings(True)
+    sys.excepthook = lambda _, error, __: _log_uncaught_exception(error)
+    threading.excepthook = lambda failure: _log_uncaught_exception(failure.exc_value)
     # Celery replaces the root handler unless this signal has a receiver.
     setup_logging.connect(lambda **_: None, weak=False)

@@ -26,11 +26,12 @@ def wheel_path(tmp_path_factory):
     return path
 
 
-@pytest.fixture(params=["wheel", "git"])
-def installed_python(request, wheel_path, tmp_path):
+@pytest.fixture(scope="module", params=["wheel", "git"])
+def installed_python(request, wheel_path, tmp_path_factory):
+    directory = tmp_path_factory.mktemp("venv")
     git_url = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory=server"
-    subprocess.run([sys.executable, "-m", "venv", tmp_path / "venv"], check=True)
-    python = tmp_path / "venv" / "bin" / "python"
+    subprocess.run([sys.executable, "-m", "venv", directory], check=True)
+    python = directory / "bin" / "python"
     requirement = wheel_path if request.param == "wheel" else git_url
     run_pip(
         python, "install", f"--constraint={SERVER_DIRECTORY / 'requirements.lock'}", requirement
@@ -47,6 +48,12 @@ def test_wheel_holds_every_file_of_the_package_and_no_other(wheel_path):
 
     with zipfile.ZipFile(wheel_path) as wheel:
         assert {name for name in wheel.namelist() if ".dist-info/" not in name} == expected_paths
+
+
+def test_backends_chosen_by_a_setting_need_no_dev_dependency(installed_python):
+    modules = "s3fs, kombu.transport.pyamqp, kombu.transport.redis, kombu.transport.sqlalchemy"
+
+    assert subprocess.run([installed_python, "-c", f"import {modules}"]).returncode == 0
 
 
 def test_installed_server_migrates_creates_a_company_and_serves_it(installed_python, tmp_path):
