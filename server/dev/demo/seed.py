@@ -7,11 +7,13 @@ from sqlmodel import select, text
 
 from dev.demo.book import seed_book_entries
 from dev.demo.buildings import archive_buildings, seed_buildings
+from dev.demo.comments import seed_comments
 from dev.demo.companies import create_workspace
 from dev.demo.history import seed_history
 from dev.demo.jobs import seed_jobs
 from dev.demo.mail import discard_queued_mail
 from dev.demo.notices import mark_old_notices_read
+from dev.demo.plans import seed_plans
 from dev.demo.quotes import seed_quotes
 from dev.demo.schedule import seed_schedule
 from dev.demo.templates import seed_templates
@@ -33,6 +35,8 @@ _STEPS = [
     seed_book_entries,
     seed_jobs,
     seed_quotes,
+    seed_comments,
+    seed_plans,
     seed_schedule,
     archive_buildings,
     mark_old_notices_read,
