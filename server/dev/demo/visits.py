@@ -19,7 +19,13 @@ from plantroom.buildings.schemas import ClientBuildingRead, EquipmentKind
 from plantroom.jobs.models import Job
 from plantroom.media.schemas import PhotoInput
 from plantroom.visits.rules import format_act_number
-from plantroom.visits.schemas import AnswerInput, AnswerResult, MaterialInput, VisitCreate
+from plantroom.visits.schemas import (
+    AnswerInput,
+    AnswerResult,
+    MaterialInput,
+    ReadingWarning,
+    VisitCreate,
+)
 from plantroom.visits.service import submit_visit
 
 _DECISION_DELAY = timedelta(hours=3)
@@ -35,6 +41,8 @@ class VisitSource(BaseModel, extra="forbid"):
     summary: str
     minutes: int = 46
     fault: Fault | None = None
+    # By item text. The reading becomes the warning's `actual`.
+    warnings: dict[str, ReadingWarning] = {}
     materials: list[MaterialInput] = []
     photos: list[EquipmentKind] = [EquipmentKind.WATER_METER]
 
@@ -83,6 +91,12 @@ def _draw_photos(kinds: list[EquipmentKind], answers: list[AnswerInput]) -> list
     return [draw_photo(kind, reading=reading) for kind in kinds]
 
 
+def _link_fault_photos(body: VisitCreate, *, kinds: list[EquipmentKind]) -> None:
+    for answer in body.answers:
+        if answer.result == AnswerResult.FAULT and answer.equipment_kind in kinds:
+            answer.photo_keys = [body.photos[kinds.index(answer.equipment_kind)].remote_key]
+
+
 async def upload_photos(
     workspace: Workspace, actor: Actor, *, photos: list[bytes], taken_at: datetime
 ) -> list[PhotoInput]:
@@ -106,6 +120,9 @@ async def close_visit(
         fault=source.fault,
         time=closed_at,
     )
+    for answer in answers:
+        if warning := source.warnings.get(answer.text):
+            answer.reading, answer.warnings = warning.actual, [warning]
     content = ActContent(
         number=format_act_number(job_number=job.number, visit_id=visit_id),
         company_name=workspace.company.name,
@@ -139,6 +156,7 @@ async def close_visit(
                 work_summary=source.summary,
             ),
         )
+        _link_fault_photos(body, kinds=source.photos)
         return (await submit_visit(workspace.session, actor=technician, body=body)).act
 
 
