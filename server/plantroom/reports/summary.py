@@ -85,9 +85,9 @@ async def _count_trend(session: AsyncSession, actor: Actor, month: Month) -> lis
         .where(Act.closed_at >= starts[0], Act.closed_at < month.end)
         .group_by(month_number),
         month_number,
-        func.count().filter(COMPLETES_JOB),
+        func.count().filter(COMPLETES_JOB).label("job_count"),
     )
-    job_counts = {number: job_count for number, job_count in rows}
+    job_counts = {row.month_number: row.job_count for row in rows}
     return [
         MonthJobCount(month=item.first_day, done_job_count=job_counts.get(number, 0))
         for number, item in enumerate(months, start=1)

@@ -7,7 +7,7 @@ download that is silent for 30 seconds.
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from enum import IntEnum
 from typing import IO
@@ -15,7 +15,7 @@ from zoneinfo import ZoneInfo
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
 from openpyxl.utils import get_column_letter
-from openpyxl.utils.datetime import to_excel
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from plantroom.reports.zip_stream import ZipStream
 
@@ -156,7 +156,12 @@ class XlsxStream:
         if isinstance(value, str):
             index = self._string_indexes.setdefault(value, len(self._string_indexes))
             return f'<c r="{reference}" s="{style}" t="s"><v>{index}</v></c>'
-        if isinstance(value, datetime):
-            value = value.astimezone(self._time_zone).replace(tzinfo=None, microsecond=0)
-        number = to_excel(value) if isinstance(value, date) else value
+        number = self._count_days(value) if isinstance(value, date) else value
         return f'<c r="{reference}" s="{style}"><v>{number}</v></c>'
+
+    def _count_days(self, value: date) -> float:
+        if isinstance(value, datetime):
+            local_time = value.astimezone(self._time_zone).replace(tzinfo=None, microsecond=0)
+        else:
+            local_time = datetime.combine(value, time.min)
+        return (local_time - WINDOWS_EPOCH) / timedelta(days=1)
