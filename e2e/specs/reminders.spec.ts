@@ -32,5 +32,6 @@ test('acceptance 6: a reminder arrives an hour before the job, and opens Job Det
   await restartApp(page);
   await page.getByRole('tab', { name: /^Notifications/ }).click();
   await expect(page.getByText('One hour until the agreed time')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Mark all' })).toBeHidden();
+  // Only the notice of the new job is unread.
+  await expect(page.getByRole('heading', { name: '1 unread' })).toBeVisible();
 });

@@ -124,6 +124,13 @@ test('acceptance 8: a missing meter reading blocks the close and is highlighted'
     getVisibleText(page, 'Needed to close the visit'),
   ).toBeInViewport();
   await expect(page.getByRole('alert')).toContainText('1 item is incomplete');
+
+  await getResult(page, 'Meter reading', 'OK').click();
+  await openStep(page, 'Act');
+  await getButton(page, 'Close visit').click();
+
+  await expect(getField(page, 'Reading: Meter reading')).toBeInViewport();
+  await expect(page.getByRole('alert')).toContainText('1 item is incomplete');
 });
 
 test('a whole visit works after a start with the API unreachable', async ({
