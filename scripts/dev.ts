@@ -41,7 +41,7 @@ async function printAddressesWhenReady(signal: AbortSignal): Promise<void> {
 Plantroom is running. Press Ctrl-C to stop it.
 
   Preview  ${previewUrl}
-  API      http://${apiHost}:${ports.API_PORT}/docs
+  API      http://${apiHost}:${ports.API_PORT}
   Metro    http://${LOOPBACK_HOST}:${ports.METRO_PORT}
 
 Demo logins
