@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OpenFaultsLink } from '@/features/faults';
 import { useOpenJobCounts } from '@/features/jobs';
 import { BuildingPlansLink } from '@/features/plans';
 import { QueuedPill, useIsClient } from '@/features/workspace';
@@ -25,7 +26,6 @@ export function BuildingSummary({ building }: { building: Building }) {
   const isClient = useIsClient();
   const openJobList = (): void =>
     navigation.navigate('JobList', { buildingId: building.id });
-  const faultsLabel = t('faults.count', { count: building.openFaults.length });
   return (
     <View style={tw`gap-2 pb-0.5`}>
       <View>
@@ -37,15 +37,18 @@ export function BuildingSummary({ building }: { building: Building }) {
         </Text>
       </View>
       {isClient && openJobCount > 0 ? (
-        <RowGroup>
-          <ListRow
-            icon="calendar-clock-outline"
-            tone="info"
-            title={t('buildings.jobsAndDeadlines')}
-            subtitle={openJobsLabel}
-            onPress={openJobList}
-          />
-        </RowGroup>
+        <>
+          <OpenFaultsLink building={building} />
+          <RowGroup>
+            <ListRow
+              icon="calendar-clock-outline"
+              tone="info"
+              title={t('buildings.jobsAndDeadlines')}
+              subtitle={openJobsLabel}
+              onPress={openJobList}
+            />
+          </RowGroup>
+        </>
       ) : (
         <PillRow>
           {openJobCount > 0 ? (
@@ -67,18 +70,8 @@ export function BuildingSummary({ building }: { building: Building }) {
               }
             />
           )}
+          <OpenFaultsLink building={building} />
           <BuildingPlansLink building={building} />
-          {building.openFaults.length > 0 && (
-            <Touchable
-              aria-label={faultsLabel}
-              onPress={() =>
-                navigation.navigate('Faults', { buildingId: building.id })
-              }
-              style={tw`-my-3 justify-center`}
-            >
-              <Pill label={faultsLabel} tone="danger" icon="alert-outline" />
-            </Touchable>
-          )}
           <QueuedPill recordId={building.id} />
         </PillRow>
       )}

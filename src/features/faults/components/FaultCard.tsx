@@ -18,6 +18,7 @@ import {
 } from '@/shared/components';
 import { EQUIPMENT_KIND_APPEARANCE } from '@/shared/constants';
 import { useFormat } from '@/shared/hooks';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 import { useTheme } from '@/theme';
 
 import { useFaultActions } from '../hooks/useFaultActions';
@@ -44,10 +45,7 @@ export function FaultCard({ building, fault }: FaultCardProps) {
       <View>
         <ListRow
           {...EQUIPMENT_KIND_APPEARANCE[fault.equipmentKind]}
-          title={
-            fault.equipmentLabel ??
-            t(`common.equipmentKinds.${fault.equipmentKind}`)
-          }
+          title={getEquipmentName(fault, t)}
           subtitle={t('faults.since', {
             date: formatShortDate(fault.openedAt),
           })}

@@ -5,6 +5,7 @@ import type { Fault } from '@/services/api/types';
 import { ListRow, RowGroup, SectionHeader } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 
 const MAX_ROW_COUNT = 3;
 
@@ -50,8 +51,7 @@ export function FaultRows({ buildingId, faults }: FaultRowsProps) {
               fault.comment || t('faults.failedCheck', { item: fault.text })
             }
             subtitle={joinDetails(
-              fault.equipmentLabel ??
-                t(`common.equipmentKinds.${fault.equipmentKind}`),
+              getEquipmentName(fault, t),
               formatShortDate(fault.openedAt),
             )}
             onPress={() => openFaults(fault.id)}

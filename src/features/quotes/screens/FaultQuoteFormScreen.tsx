@@ -12,6 +12,7 @@ import type { Building, Fault } from '@/services/api/types';
 import { useCompany, useRecord } from '@/services/workspace/hooks';
 import { Button, ListRow, RowGroup } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 
 import { NoClientWarning } from '../components/NoClientWarning';
 import { QuoteFields } from '../components/QuoteFields';
@@ -49,10 +50,7 @@ function FaultQuoteForm({ building, fault }: FaultQuoteFormProps) {
         <ListRow
           icon="alert-outline"
           tone="danger"
-          title={
-            fault.equipmentLabel ??
-            t(`common.equipmentKinds.${fault.equipmentKind}`)
-          }
+          title={getEquipmentName(fault, t)}
           subtitle={building.name}
         />
       </RowGroup>

@@ -4,9 +4,10 @@ import type { VisitDraft } from '@/services/drafts/types';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 
 import { useVisitNavigation } from '../hooks/useVisitNavigation';
-import { getAnswerKey, getEquipmentName } from '../utils/checklist';
+import { getAnswerKey } from '../utils/checklist';
 
 /** The faults, materials and photos. Each row opens the step that edits it. */
 export function ActContentRows({ draft }: { draft: VisitDraft }) {

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { IconTile, Text } from '@/shared/components';
 import { EQUIPMENT_KIND_APPEARANCE } from '@/shared/constants';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 import { useTheme } from '@/theme';
 
-import { type EquipmentSnapshot, getEquipmentName } from '../utils/checklist';
+import type { EquipmentSnapshot } from '../utils/checklist';
 
 interface EquipmentHeaderProps {
   equipment: EquipmentSnapshot;

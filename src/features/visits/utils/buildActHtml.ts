@@ -7,14 +7,10 @@ import {
 } from '@/shared/documents/format';
 import { type Html, markup } from '@/shared/documents/html';
 import { renderDocument, renderFact } from '@/shared/documents/layout';
+import { getEquipmentName } from '@/shared/utils/equipmentName';
 import { joinDetails } from '@/shared/utils/text';
 
-import {
-  type Answer,
-  getEquipmentName,
-  getShownReading,
-  groupAnswers,
-} from './checklist';
+import { type Answer, getShownReading, groupAnswers } from './checklist';
 import { getActNumber, toAnswer } from './closing';
 
 const PHOTOS_PER_ROW = 4;

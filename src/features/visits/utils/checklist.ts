@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import { READING_RULES } from '@/features/workspace';
 import type { Answer, Building, Template } from '@/services/api/types';
 import type { DraftAnswer } from '@/services/drafts/types';
@@ -89,16 +87,6 @@ export function groupAnswers<Item extends EquipmentSnapshot>(
     }
   });
   return groups;
-}
-
-export function getEquipmentName(
-  equipment: EquipmentSnapshot,
-  t: TFunction,
-): string {
-  return (
-    equipment.equipmentLabel ??
-    t(`common.equipmentKinds.${equipment.equipmentKind}`)
-  );
 }
 
 /** The number on an N/A item is a formality, and is never shown. */
