@@ -31,6 +31,19 @@ def _get_label(unit: ListedUnit, language: Language) -> str:
     return unit.label or get_kind_name(unit.kind, language)
 
 
+def _remove_unlabelled_repeats(units: Sequence[ListedUnit], language: Language) -> list[ListedUnit]:
+    """Drop a unit without a label if another has its serial, or its default label and no serial."""
+
+    def create_key(unit: ListedUnit) -> tuple[str, ...]:
+        label = "" if unit.serial else _get_label(unit, language)
+        return create_match_key(unit.kind, label, unit.serial)
+
+    if all(unit.label for unit in units):
+        return list(units)
+    labelled_keys = {create_key(unit) for unit in units if unit.label}
+    return [unit for unit in units if unit.label or create_key(unit) not in labelled_keys]
+
+
 def _match_units(
     listed_units: Sequence[ListedUnit], stored_units: Sequence[UnitState], language: Language
 ) -> dict[int, UnitState]:
@@ -69,6 +82,7 @@ def plan_unit_changes(
     listed_units: Sequence[ListedUnit], stored_units: Sequence[UnitState], language: Language
 ) -> list[UnitChange]:
     """Return the units to create or update. New ones go after the stored ones."""
+    listed_units = _remove_unlabelled_repeats(listed_units, language)
     matches = _match_units(listed_units, stored_units, language) if stored_units else {}
     position = max((unit.position for unit in stored_units), default=-1)
     changes = []

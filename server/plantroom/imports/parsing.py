@@ -1,6 +1,7 @@
 """Turns an uploaded file into buildings and errors, without the database."""
 
 from dataclasses import dataclass, field
+from itertools import islice
 
 from plantroom import limits
 from plantroom.errors import ApiError, ErrorCode
@@ -75,14 +76,14 @@ def _add_table(parsed_file: ParsedFile, table: Table) -> None:
         for column, cell in zip(header.columns, header.row.cells, strict=False)
         if cell.text and not column
     ]
-    for row in table.rows:
-        if is_repeated_header(row, header):
-            continue
-        parsed_file.row_count += 1
-        if parsed_file.row_count > limits.MAX_IMPORT_ROWS:
-            raise ApiError(
-                ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than {limits.MAX_IMPORT_ROWS} rows"
-            )
+    data_rows = (row for row in table.rows if not is_repeated_header(row, header))
+    rows = list(islice(data_rows, limits.MAX_IMPORT_ROWS - parsed_file.row_count + 1))
+    parsed_file.row_count += len(rows)
+    if parsed_file.row_count > limits.MAX_IMPORT_ROWS:
+        raise ApiError(
+            ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than {limits.MAX_IMPORT_ROWS} rows"
+        )
+    for row in rows:
         result = parse_row(row, table)
         if isinstance(result, RowValues):
             _merge_row(parsed_file, row, result)

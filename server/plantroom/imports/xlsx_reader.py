@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cached_property
 from io import BytesIO
 from typing import Any
 from zipfile import ZipFile
@@ -16,6 +17,8 @@ _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files, and of XLSX files that have a password
 _COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"
 _LAST_SHEET_ROW = 1_048_576
+
+_NumberedCells = tuple[int, tuple[Any, ...]]
 
 
 def is_workbook(content: bytes) -> bool:
@@ -52,12 +55,12 @@ def _check_container(content: bytes) -> None:
         )
 
 
-def _iterate_cells(workbook: Workbook, title: str) -> Iterator[tuple[Any, ...]]:
-    sheet: Any = workbook[title]
+def _iterate_rows(sheet: Any) -> Iterator[_NumberedCells]:
     # Some exporters declare a wrong size, which would silently cut off rows and columns.
     sheet.reset_dimensions()
-    for cells in sheet.iter_rows(max_row=_LAST_SHEET_ROW):
-        yield cells[: limits.MAX_IMPORT_COLUMNS]
+    for number, cells in enumerate(sheet.iter_rows(max_row=_LAST_SHEET_ROW), start=1):
+        if cells:
+            yield number, cells[: limits.MAX_IMPORT_COLUMNS]
 
 
 def _read_cell(result: Any, source: Any) -> Cell:
@@ -70,31 +73,46 @@ def _read_cell(result: Any, source: Any) -> Cell:
     return format_cell_value(result.value, result.number_format)
 
 
-def _read_rows(results: Workbook, sources: Workbook, title: str) -> Iterator[Row]:
-    sheet_name = title if len(results.sheetnames) > 1 else None
-    with _refuse_damaged_workbook():
-        rows = zip(_iterate_cells(results, title), _iterate_cells(sources, title), strict=True)
-        for number, (result_cells, source_cells) in enumerate(rows, start=1):
-            if result_cells:
-                yield Row(sheet_name, number, list(map(_read_cell, result_cells, source_cells)))
+class _WorkbookReader:
+    """openpyxl exposes either formulas or their stored results, so a formula needs both views."""
+
+    def __init__(self, content: bytes) -> None:
+        self._content = content
+        self.workbook = self._load_workbook(data_only=False)
+
+    def _load_workbook(self, *, data_only: bool) -> Workbook:
+        file = BytesIO(self._content)
+        return load_workbook(file, read_only=True, data_only=data_only, keep_links=False)
+
+    @cached_property
+    def _result_workbook(self) -> Workbook:
+        return self._load_workbook(data_only=True)
+
+    def _iterate_result_rows(self, title: str) -> Iterator[_NumberedCells]:
+        """Parse the sheet a second time only once a formula asks for a row."""
+        yield from _iterate_rows(self._result_workbook[title])
+
+    def read_rows(self, title: str) -> Iterator[Row]:
+        sheet_name = title if len(self.workbook.sheetnames) > 1 else None
+        result_rows = self._iterate_result_rows(title)
+        with _refuse_damaged_workbook():
+            for number, cells in _iterate_rows(self.workbook[title]):
+                results = cells
+                if any(cell.data_type == "f" for cell in cells):
+                    results = next(row[1] for row in result_rows if row[0] == number)
+                yield Row(sheet_name, number, list(map(_read_cell, results, cells)))
 
 
 def read_xlsx_tables(content: bytes) -> tuple[list[Table], list[str]]:
     """Return the table of each visible sheet that is not empty, and the hidden sheets' titles."""
     with _refuse_damaged_workbook():
         _check_container(content)
-        # openpyxl exposes either formulas or their stored results, never both.
-        results, sources = (
-            load_workbook(BytesIO(content), read_only=True, data_only=data_only, keep_links=False)
-            for data_only in (True, False)
-        )
+        reader = _WorkbookReader(content)
     tables = []
     hidden_titles = []
-    for sheet in results.worksheets:
+    for sheet in reader.workbook.worksheets:
         if sheet.sheet_state != "visible":
             hidden_titles.append(sheet.title)
-        elif table := find_table(
-            _read_rows(results, sources, sheet.title), allows_extra_cells=True
-        ):
+        elif table := find_table(reader.read_rows(sheet.title), allows_extra_cells=True):
             tables.append(table)
     return tables, hidden_titles

@@ -29,6 +29,7 @@ def plan_changes(listed_units, stored_units):
         ([("P-1", "7")], [("P-1", "8")], [("create", "P-1", "8")]),
         ([("P-1", "n/a")], [("P-2", "n/a")], [("create", "P-2", "n/a")]),
         ([("P-1", "7")], [("P-1", ""), ("P-1", "7")], [("create", "P-1", None)]),
+        ([("P-1", "7")], [("", "7"), ("Pump", "7")], [("update", "Pump", "7")]),
         ([], [("", "")], [("create", "Pump", None)]),
     ],
 )

@@ -11,6 +11,7 @@ import {
   InlineMessage,
   ListRow,
   Pill,
+  PillRow,
   RowGroup,
   SectionHeader,
   Text,
@@ -88,12 +89,13 @@ export function ImportGuide() {
             subtitle={t(`imports.guide.${name}.hint`, {
               kinds: getKindNames(),
             })}
-            trailing={
-              name === 'building' && (
+          >
+            {name === 'building' && (
+              <PillRow>
                 <Pill label={t('imports.guide.required')} tone="primary" />
-              )
-            }
-          />
+              </PillRow>
+            )}
+          </ListRow>
         ))}
       </RowGroup>
       <TemplateRow />
