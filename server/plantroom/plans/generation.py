@@ -72,7 +72,7 @@ async def _find_missing_occurrences(
     session: AsyncSession, *, plans: Sequence[RecurringJobPlan], window: PlanningWindow
 ) -> list[tuple[RecurringJobPlan, date]]:
     """Return them by date. A date that has passed, such as during a pause, is skipped."""
-    statement = select(Job.plan_id, Job.occurrence_date).where(
+    statement = select(col(Job.plan_id), col(Job.occurrence_date)).where(
         col(Job.plan_id).in_([plan.id for plan in plans]),
         col(Job.occurrence_date) >= window.first_date,
     )

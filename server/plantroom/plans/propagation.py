@@ -39,7 +39,7 @@ async def _calculate_new_dates(
 ) -> dict[date, date | None]:
     """Return the new date of each upcoming unstarted job, keyed by its current date."""
     statement = (
-        select(Job.occurrence_date, Job.status)
+        select(col(Job.occurrence_date), Job.status)
         .where(Job.plan_id == plan.id, col(Job.occurrence_date) >= window.first_date)
         .order_by(col(Job.occurrence_date))
     )

@@ -108,3 +108,11 @@ def test_submitted_job_cannot_be_edited(admin, technician, job):
     submit_visit(technician, job)
 
     assert get_error(update_job(admin, job, title="Pumps")) == (409, "job_already_submitted")
+
+
+def test_new_season_keeps_the_stored_deadline_that_is_sent_with_it(workspace):
+    job = workspace.create_job(deadline="2031-06-15")
+
+    updated_job = workspace.update_job(job, season="summer", deadline="2031-06-15")
+
+    assert updated_job["deadline"] == "2031-06-15"
