@@ -9,6 +9,7 @@ from dev.demo.book import seed_book_entries
 from dev.demo.buildings import archive_buildings, seed_buildings
 from dev.demo.comments import seed_comments
 from dev.demo.companies import create_workspace
+from dev.demo.equipment import seed_equipment_events
 from dev.demo.history import seed_history
 from dev.demo.jobs import seed_jobs
 from dev.demo.mail import discard_queued_mail
@@ -38,6 +39,7 @@ _STEPS = [
     seed_comments,
     seed_plans,
     seed_schedule,
+    seed_equipment_events,
     archive_buildings,
     mark_old_notices_read,
     discard_queued_mail,
