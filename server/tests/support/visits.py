@@ -26,6 +26,10 @@ def create_answer(building, **fields):
         "result": "ok",
         "reading": "4266.9",
         "comment": "",
+        "cumulative": False,
+        "meterReplaced": False,
+        "warnings": [],
+        "photoKeys": [],
     } | fields
 
 

@@ -41,4 +41,11 @@ ENTRIES = [
         role_status=404,
         new_id_fields=("body.id", "body.answers.itemId"),
     ),
+    # Separate, since a replaced photo would fail on the answer's link before its ownership.
+    Entry(
+        "POST /visits",
+        STAFF,
+        body=VISIT | {"answers": [ANSWER | {"photoKeys": [UPLOADED_PHOTO["remoteKey"]]}]},
+        role_status=404,
+    ),
 ]
