@@ -126,6 +126,15 @@ it('fetches a job that is not cached, and shows a property manager its deadline'
   expect(screen.queryByLabelText('More actions')).toBeNull();
 });
 
+it('shows a property manager no materials section before an act is approved', async () => {
+  await openJobLink(buildUser({ role: 'propertyManager' }), () =>
+    buildTodayJob({ status: 'submitted' }),
+  );
+  await screen.findByText('Job 1042');
+
+  expect(screen.queryByText('No materials recorded.')).not.toBeOnTheScreen();
+});
+
 it('says that a job is gone when the server does not find it', async () => {
   await openJobLink(technician, () => createErrorResponse(404, 'not_found'));
 

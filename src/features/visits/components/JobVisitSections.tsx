@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PhotoGrid } from '@/features/media';
-import { getErrorMessage } from '@/features/workspace';
+import { getErrorMessage, useIsClient } from '@/features/workspace';
 import { fetchVisit } from '@/services/api/endpoints/visits.api';
 import { limits } from '@/services/api/generated/limits';
 import type { Job } from '@/services/api/types';
@@ -110,13 +110,15 @@ function LatestAttachments({ job }: { job: Job }) {
   );
 }
 
-/** Job Detail's Photos and Materials sections, for staff. */
+/** Job Detail's Photos and Materials sections. */
 export function JobVisitSections({ job }: { job: Job }) {
   const hasVisit = useJobVisits().has(job.id);
+  // A client receives only approved acts, so an empty list would be misleading.
+  const hasAttachments = !useIsClient() || job.acts.length > 0;
   return (
     <>
       <JobPhotos job={job} hasVisit={hasVisit} />
-      <LatestAttachments job={job} />
+      {hasAttachments && <LatestAttachments job={job} />}
     </>
   );
 }
