@@ -84,9 +84,8 @@ export const JobCard = memo(function JobCardContent({
               {joinDetails(
                 hasNumber && t('jobs.jobWithNumber', { number: job.number }),
                 building.name,
-                building.archived
-                  ? t('jobs.detail.archived')
-                  : building.address,
+                !hasNumber && building.address,
+                building.archived && t('jobs.detail.archived'),
               )}
             </Text>
           )}

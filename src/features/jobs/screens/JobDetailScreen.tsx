@@ -86,13 +86,13 @@ function JobDetail({
       <JobTimeTiles job={job} />
       {sections}
       <JobFacts job={job} building={building} onAssign={onAssign} />
+      <JobHistoryLink job={job} />
       {job.description !== '' && (
         <>
           <SectionHeader title={t('jobs.fields.description')} />
           <Text selectable>{job.description}</Text>
         </>
       )}
-      <JobHistoryLink job={job} />
       <JobFaults job={job} />
       <JobActs acts={job.acts} />
       <JobVisitSections job={job} />

@@ -23,7 +23,7 @@ export const PlanRow = memo(function PlanRowContent({
 }: PlanRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatTime } = useFormat();
+  const { formatShortDate, formatTime } = useFormat();
   const building = useRecord('buildings', plan.buildingId);
   const assignee = useRecord('users', plan.assigneeId);
   const isActive = !plan.paused && !building?.archived;
@@ -49,7 +49,7 @@ export const PlanRow = memo(function PlanRowContent({
                 key={date}
                 tone="info"
                 label={t('plans.nextVisit', {
-                  date: formatDate(date),
+                  date: formatShortDate(date),
                   time: formatTime(toTimeValue(plan.localTime)),
                 })}
               />
