@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { goOffline } from '../support/phone';
+import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
+import { getButton } from '../support/visit';
+
+async function openReports(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Reports/ }).click();
+  await expect(page.getByLabel(/^Jobs done: /)).toBeVisible();
+}
+
+test('Reports', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('manager'));
+  await openReports(page);
+  await capture('reports');
+  await getButton(page, 'How the figures are counted').click();
+  await capture('reports-definitions');
+  await page.getByRole('dialog').getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Previous month').click();
+  await expect(page.getByLabel(/^Jobs done: /)).toBeVisible();
+  await capture('reports-previous-month');
+
+  await page.route('**/reports/acts?*', () => {});
+  await page.getByRole('button', { name: /^Approved acts/ }).click();
+  await page.getByText('By technician').evaluate(node => node.scrollIntoView());
+  await capture('reports-download');
+  await page.getByRole('button', { name: /^Choose a month/ }).click();
+  await capture('reports-months');
+});
+
+test('Reports of a new company', async ({ company, openApp, capture }) => {
+  const page = await openApp(company.admin);
+  await openReports(page);
+  await capture('reports-empty');
+  await goOffline(page);
+  await page.getByRole('button', { name: /^Spreadsheet/ }).click();
+  await capture('reports-download-error');
+  await getButton(page, 'Previous month').click();
+  await capture('reports-offline');
+});
