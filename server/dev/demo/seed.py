@@ -16,6 +16,7 @@ from dev.demo.mail import discard_queued_mail
 from dev.demo.notices import mark_old_notices_read
 from dev.demo.plans import seed_plans
 from dev.demo.quotes import seed_quotes
+from dev.demo.repairs import seed_repairs
 from dev.demo.schedule import seed_schedule
 from dev.demo.templates import seed_templates
 from dev.demo.users import seed_users
@@ -33,6 +34,7 @@ _STEPS = [
     seed_templates,
     seed_buildings,
     seed_history,
+    seed_repairs,
     seed_book_entries,
     seed_jobs,
     seed_quotes,
