@@ -111,3 +111,15 @@ it('discards a visit after a confirmation', async () => {
   ).toBeOnTheScreen();
   expect(getStoredDrafts(device)).toEqual([]);
 });
+
+it('withdraws the warning of a lower reading for a new meter', async () => {
+  await openChecklist();
+  await typeText('Reading: Meter reading', '3');
+  await screen.findByText('Lower than the last reading, 4182.6 m³.');
+
+  fireEvent.press(screen.getByRole('switch', { name: 'This is a new meter' }));
+
+  await waitFor(() =>
+    expect(screen.queryByText('Check this reading')).not.toBeOnTheScreen(),
+  );
+});
