@@ -58,11 +58,11 @@ def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCreate) -
     ]
     for model, items in (
         (Answer, answers),
-        (Material, body.materials),
-        (VisitPhoto, body.photos),
+        (Material, [dict(material) for material in body.materials]),
+        (VisitPhoto, [dict(photo) for photo in body.photos]),
     ):
         session.add_all(
-            model(company_id=visit.company_id, visit_id=visit.id, position=index, **dict(item))
+            model(company_id=visit.company_id, visit_id=visit.id, position=index, **item)
             for index, item in enumerate(items)
         )
 
