@@ -18,7 +18,9 @@ const boundSchema = string()
     if (!needsReading) {
       return schema.transform(() => '');
     }
-    return value?.trim() ? requiredDecimal(READING_RULES) : schema;
+    return value?.trim()
+      ? schema.concat(requiredDecimal(READING_RULES))
+      : schema;
   });
 
 export const itemSchema = object({
