@@ -59,7 +59,7 @@ it.each([
 it('marks only the unanswered items of one range OK', () => {
   const answers = [null, 'fault', null, null].map(result => ({ result }));
 
-  const draft = markUnansweredOk(1, 3)({ answers });
+  const draft = markUnansweredOk(1, 3)({ answers, building: buildBuilding() });
 
   expect(draft.answers.map(({ result }) => result)).toEqual([
     null,
