@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { MonthReport } from '@/services/api/endpoints/reports.api';
 import { Card, IconTile, Text } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
-import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
 import { useReportFormat } from '../hooks/useReportFormat';
@@ -13,13 +12,14 @@ import { FIGURE_APPEARANCE, type FigureName } from '../utils/figureAppearance';
 interface FigureCardProps {
   name: FigureName;
   values: string[];
-  detail?: string;
+  /** Replaces the figure's name. */
+  caption?: string;
 }
 
-function FigureCard({ name, values, detail }: FigureCardProps) {
+function FigureCard({ name, values, caption }: FigureCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const label = joinDetails(t(`reports.figures.${name}`), detail);
+  const label = caption ?? t(`reports.figures.${name}`);
   return (
     <Card style={tw`flex-1 p-3`}>
       <View
@@ -80,7 +80,7 @@ export function ReportFigures({ report }: { report: MonthReport }) {
         <FigureCard
           name="approvedQuotes"
           values={quoteCount > 0 ? amounts : [t('reports.none')]}
-          detail={
+          caption={
             quoteCount > 0
               ? t('reports.quoteCount', { count: quoteCount })
               : undefined
