@@ -29,6 +29,7 @@ it.each(['loseResponse', 'duplicateRequest'])(
     await phone.runUntilIdle(phone.workspace.outbox.sendAll());
 
     await phone.restart();
+    await recoverPhone(phone);
 
     await expectVisitsStoredOnce(company, technician);
   },
