@@ -2,6 +2,11 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { blockRequestsWhileDisconnected } from './device/connectivity';
 import { createBrowserDevice } from './device/createBrowserDevice';
+import {
+  addFontScaleToDimensions,
+  scaleMountedText,
+  setFontScale,
+} from './device/fontScale';
 import { InMemoryPushService } from './device/InMemoryPushService';
 import { NotificationBanner } from './device/NotificationBanner';
 import { changeSetting, isSettingOn } from './phoneSettings';
@@ -15,8 +20,11 @@ export function startApp(container: HTMLElement): void {
   const device = createBrowserDevice({ phoneName: window.name, push });
 
   blockRequestsWhileDisconnected(apiUrl);
+  addFontScaleToDimensions();
   window.previewControls = {
     changeSetting,
+    setFontScale,
+    scaleMountedText,
     deliverPush: payload => push.deliver(crypto.randomUUID(), payload),
     getScheduledIds: () => push.getScheduledIds(),
   };

@@ -46,6 +46,12 @@ textarea {
   outline: none;
 }
 
+/* Set by dev/device/fontScale.ts. It overrides the components' inline styles. */
+[data-font-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 button {
   border: 0;
   background: none;

@@ -1,0 +1,20 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+/** Describes each serious or critical axe-core violation on the page. */
+export async function findAxeViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each run.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => {
+        const html = node.html.replace(/ (class|style)="[^"]*"/g, '');
+        const reason = [...node.any, ...node.all, ...node.none][0]?.message;
+        return `${id}: ${html.slice(0, 160)} (${reason})`;
+      }),
+    );
+}
