@@ -22,8 +22,10 @@ export async function readData<Data>(
 }
 
 /** Starts a new session and returns its typed API client. */
-export async function signInToApi({ email, password }: Credentials) {
-  const baseUrl = process.env.E2E_API_URL;
+export async function signInToApi(
+  { email, password }: Credentials,
+  baseUrl = process.env.E2E_API_URL,
+) {
   const { accessToken, userId } = await readData(
     createClient<paths>({ baseUrl }).POST('/auth/login', {
       body: { email, password },
