@@ -80,6 +80,7 @@ test('a fault gets a follow-up, reaches the next technician offline and is close
   const followUpResponse = managerPage.waitForResponse(/follow-up$/);
   await getButton(managerPage, 'Create job').click();
   const followUp = await (await followUpResponse).json();
+  await expect(getVisibleText(managerPage, 'Job 2')).toBeVisible();
   await expect(getButton(managerPage, 'Photo 1 of 1')).toBeVisible();
   await getButton(managerPage, 'Back').click();
   await expect(getVisibleText(managerPage, 'Follow-up: job 2')).toBeVisible();
