@@ -8,6 +8,7 @@ import {
   setFontScale,
 } from './device/fontScale';
 import { InMemoryPushService } from './device/InMemoryPushService';
+import { nameDialogs } from './device/nameDialogs';
 import { NotificationBanner } from './device/NotificationBanner';
 import { changeSetting, isSettingOn } from './phoneSettings';
 
@@ -21,6 +22,7 @@ export function startApp(container: HTMLElement): void {
 
   blockRequestsWhileDisconnected(apiUrl);
   addFontScaleToDimensions();
+  nameDialogs();
   window.previewControls = {
     changeSetting,
     setFontScale,

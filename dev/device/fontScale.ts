@@ -2,8 +2,8 @@
 // on a phone, font size and line height grow here and containers do not.
 import { Dimensions, type TextProps } from 'react-native';
 
-/** What react-native-web renders for `Text` and `TextInput`. */
-const TEXT_SELECTOR = '[dir="auto"], input, textarea';
+/** What react-native-web renders for `Text`, `TextInput` and `Picker`. */
+const TEXT_SELECTOR = '[dir="auto"], input, textarea, select';
 const MIN_FONT_SIZE_PX = 4;
 
 type ScalingProps = Pick<

@@ -90,6 +90,12 @@ export function findLayoutDefects(): string[] {
     .filter(
       element =>
         element.checkVisibility({ opacityProperty: true }) &&
+        // A sheet's backdrop is taller than the window.
+        !(
+          element.matches(CONTROL_SELECTOR) &&
+          element.textContent === '' &&
+          element.clientHeight > innerHeight
+        ) &&
         !element.closest('[aria-hidden="true"]'),
     )
     .flatMap(element => {

@@ -58,6 +58,31 @@ export function getSelectedVariants(): Variant[] {
   );
 }
 
+/**
+ * A sheet finds its position only when its own size changes, using the window
+ * height of that moment. Runs in the page, and resolves once sheets are still.
+ */
+async function repositionSheets(): Promise<void> {
+  const STILL_FRAME_COUNT = 8;
+  const modals = [...document.querySelectorAll<HTMLElement>('[aria-modal]')];
+  if (modals.length === 0) {
+    return;
+  }
+  for (const width of ['calc(100% - 1px)', '']) {
+    modals.forEach(modal => modal.style.setProperty('width', width));
+    let lastTops = '';
+    for (let stillCount = 0; stillCount < STILL_FRAME_COUNT;) {
+      await new Promise(requestAnimationFrame);
+      const tops = modals
+        .map(modal => modal.querySelector('[role="heading"]'))
+        .map(heading => Math.round(heading?.getBoundingClientRect().top ?? 0))
+        .join();
+      stillCount = tops === lastTops ? stillCount + 1 : 0;
+      lastTops = tops;
+    }
+  }
+}
+
 /** Switches the open screen to `variant`, and waits for its layout. */
 export async function applyVariant(
   page: Page,
@@ -72,4 +97,5 @@ export async function applyVariant(
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   // The new layout can mount more text.
   await page.evaluate(() => window.previewControls.scaleMountedText());
+  await page.evaluate(repositionSheets);
 }
