@@ -18,7 +18,7 @@ class Act(Record, table=True):
         create_foreign_key("approver_id", "users"),
         create_foreign_key("pdf_remote_key", "media_files", "key"),
         create_index("visit_id", unique=True),
-        create_index("job_id"),
+        create_index("job_id", "received_at", "id"),
         create_index("pdf_remote_key"),
         create_index("closed_at", "id"),
         create_index("status", "closed_at", "id"),

@@ -7,7 +7,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from plantroom.acts.models import Act
 from plantroom.acts.schemas import ActDecision, ActDecisionCreate, ActPage, ActStatus
-from plantroom.acts.serializers import serialize_acts
+from plantroom.acts.serializers import ACT_PROJECTION
 from plantroom.acts.visibility import select_visible_acts
 from plantroom.auth.actor import Actor
 from plantroom.book.service import create_visit_entry
@@ -46,7 +46,8 @@ async def _fetch_act_page(
     session: AsyncSession, *, actor: Actor, statement: SelectOfScalar[Act], query: PageQuery
 ) -> ActPage:
     acts, next_cursor = await fetch_page(session, statement, cursor_type=ActCursor, query=query)
-    return ActPage(items=await serialize_acts(session, actor, acts), next_cursor=next_cursor)
+    items = await ACT_PROJECTION.fetch_responses(session, actor, [act.id for act in acts])
+    return ActPage(items=items, next_cursor=next_cursor)
 
 
 async def list_acts(

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlmodel import select
+from sqlmodel import bindparam, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.models import DeviceSession
@@ -11,6 +11,13 @@ from plantroom.core.tenancy import enter_company
 from plantroom.errors import ApiError, ErrorCode
 from plantroom.users.models import User
 from plantroom.users.schemas import Role
+
+# Built once, because every request runs it
+_SELECT_SESSION_USER = (
+    select(User.full_name, User.access_version)
+    .join(DeviceSession)
+    .where(User.active, User.role == bindparam("role"), DeviceSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -38,12 +45,8 @@ async def authenticate_actor(
         raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid or expired")
 
     await enter_company(session, claims.company_id)
-    statement = (
-        select(User.full_name, User.access_version)
-        .join(DeviceSession)
-        .where(User.active, User.role == claims.role, DeviceSession.id == claims.session_id)
-    )
-    row = (await session.exec(statement)).first()
+    parameters = {"role": claims.role, "session_id": claims.session_id}
+    row = (await session.exec(_SELECT_SESSION_USER, params=parameters)).first()
     if row is None:
         raise ApiError(
             ErrorCode.UNAUTHENTICATED,

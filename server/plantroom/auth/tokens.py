@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import cache
 from typing import ClassVar, Self
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from plantroom.users.schemas import Role
 _ALGORITHM = "HS256"
 
 
+@cache
 def _load_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)
 

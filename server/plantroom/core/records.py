@@ -5,7 +5,8 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import SQLModel, select
+from pydantic_core import to_json
+from sqlmodel import SQLModel, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -55,6 +56,19 @@ async def get_records(
             fields={field: FieldErrorCode.NOT_FOUND},
         )
     return records
+
+
+async def insert_rows(
+    session: AsyncSession, model: type[SQLModel], rows: Sequence[Mapping[str, Any]]
+) -> None:
+    """Insert `rows`, which give every column, in a tenth of the time that the ORM takes."""
+    if rows:
+        table = model.__tablename__
+        statement = text(
+            f"INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, :rows)"
+        )
+        connection = await session.connection()
+        await connection.execute(statement, {"rows": to_json(rows, by_alias=False).decode()})
 
 
 async def has_rows(session: AsyncSession, statement: SelectOfScalar[Any]) -> bool:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.core.models import REVISION_SETTING
@@ -15,17 +15,18 @@ IDLE_LOCK_HOLDER_TIMEOUT = "60s"
 # PostgreSQL notifies this channel with the company's ID when a write commits.
 REVISION_CHANNEL = "plantroom_revisions"
 
+# PostgreSQL estimates a page of a sync as costly enough for JIT, which only slows it down.
+_ENTER_COMPANY = text(
+    f"SELECT set_config('role', '{TENANT_ROLE}', true),"
+    f" set_config('{COMPANY_SETTING}', :company_id, true),"
+    f" set_config('lock_timeout', '{LOCK_TIMEOUT}', true), set_config('jit', 'off', true)"
+)
+
 
 async def enter_company(session: AsyncSession, company_id: UUID) -> None:
     """Restrict the rest of the transaction to the rows of `company_id`."""
     connection = await session.connection()
-    await connection.execute(
-        select(
-            func.set_config("role", TENANT_ROLE, True),
-            func.set_config(COMPANY_SETTING, str(company_id), True),
-            func.set_config("lock_timeout", LOCK_TIMEOUT, True),
-        )
-    )
+    await connection.execute(_ENTER_COMPANY, {"company_id": str(company_id)})
 
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> None:

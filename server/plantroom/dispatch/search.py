@@ -9,7 +9,7 @@ from plantroom.core.records import get_record
 from plantroom.dispatch.schemas import JobPage, JobSearchQuery
 from plantroom.errors import ApiError, ErrorCode
 from plantroom.jobs.models import Job
-from plantroom.jobs.serializers import serialize_jobs
+from plantroom.jobs.serializers import JOB_PROJECTION
 from plantroom.jobs.visibility import select_visible_jobs
 from plantroom.users.visibility import select_visible_users
 
@@ -58,5 +58,5 @@ async def search_jobs(session: AsyncSession, *, actor: Actor, query: JobSearchQu
 
     jobs = await session.exec(statement.where(col(Job.number).in_(numbers)))
     sorted_jobs = sorted(jobs, key=lambda job: numbers.index(job.number))
-    items = await serialize_jobs(session, actor, sorted_jobs)
+    items = await JOB_PROJECTION.fetch_responses(session, actor, [job.id for job in sorted_jobs])
     return JobPage.model_validate({"items": items, "next_cursor": next_cursor})

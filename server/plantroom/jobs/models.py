@@ -42,6 +42,7 @@ class Job(Synced, Versioned, Record, table=True):
         create_index("window_time"),
         create_index("assignee_id", "window_time"),
         create_index("building_id", "window_time"),
+        create_index("checklist_template_id", "window_time"),
     )
 
     number: int

@@ -1,77 +1,57 @@
-from collections.abc import Sequence
-
-from sqlmodel import col, select
+from sqlmodel import case, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
-from plantroom.acts.schemas import ActStatus, ConflictReason
+from plantroom.acts.schemas import ActStatus
+from plantroom.acts.serializers import ACT_SUMMARY_PROJECTION
 from plantroom.acts.visibility import select_visible_acts
 from plantroom.auth.actor import Actor
-from plantroom.core.records import create_response, load_children
+from plantroom.core.projection import (
+    FieldValues,
+    Projection,
+    build_list,
+    build_object,
+    build_value,
+)
 from plantroom.jobs.models import Job, JobPhoto
 from plantroom.jobs.schemas import ClientJobRead, JobRead, JobStatus
+from plantroom.media.schemas import PhotoRead
 from plantroom.quotes.models import Quote
-from plantroom.quotes.schemas import QuoteStatus
+from plantroom.quotes.schemas import QuoteRead, QuoteStatus
 from plantroom.quotes.visibility import select_visible_quotes
-from plantroom.visits.serializers import serialize_visits
+from plantroom.visits.serializers import VISIT_PROJECTION
 
 
-def _find_conflict_reason(acts: Sequence[Act]) -> ConflictReason | None:
-    """A job is in conflict while it has an undecided act that is."""
-    reasons = (act.conflict_reason for act in acts if act.status == ActStatus.SUBMITTED)
-    return next(filter(None, reasons), None)
-
-
-def _find_rework_act(job: Job, acts: Sequence[Act]) -> Act | None:
-    if job.status != JobStatus.IN_PROGRESS:
-        return None
-    return next((act for act in reversed(acts) if act.status == ActStatus.REJECTED), None)
-
-
-async def serialize_jobs(
-    session: AsyncSession, actor: Actor, jobs: Sequence[Job]
-) -> list[JobRead | ClientJobRead]:
-    ids = [job.id for job in jobs]
-    photos = await load_children(
-        session,
-        select(JobPhoto).order_by(col(JobPhoto.position)),
-        parent_column="job_id",
-        parent_ids=ids,
-    )
-    acts = await load_children(
-        session,
-        select_visible_acts(actor).order_by(col(Act.received_at), col(Act.id)),
-        parent_column="job_id",
-        parent_ids=ids,
-    )
-    quotes = await load_children(
-        session,
+def _get_job_values(actor: Actor) -> FieldValues:
+    photos = select(JobPhoto).where(JobPhoto.job_id == Job.id).order_by(col(JobPhoto.position))
+    quotes = (
         select_visible_quotes(actor)
-        .where(Quote.status != QuoteStatus.WITHDRAWN)
-        .order_by(col(Quote.created_at)),
-        parent_column="job_id",
-        parent_ids=ids,
+        .where(Quote.job_id == Job.id, Quote.status != QuoteStatus.WITHDRAWN)
+        .order_by(col(Quote.created_at))
     )
-    rework_acts = [act for job in jobs if (act := _find_rework_act(job, acts[job.id]))]
-    rework_visits = {
-        visit.job_id: visit for visit in await serialize_visits(session, actor, rework_acts)
+    acts = select_visible_acts(actor).where(Act.job_id == Job.id)
+    oldest_acts = acts.order_by(col(Act.received_at), col(Act.id))
+    newest_acts = acts.order_by(col(Act.received_at).desc(), col(Act.id).desc())
+
+    # A job is in conflict while it has an undecided act that is.
+    conflicting_act = oldest_acts.where(
+        Act.status == ActStatus.SUBMITTED, col(Act.conflict_reason).is_not(None)
+    ).limit(1)
+    conflict_reason = build_value(conflicting_act, Act.conflict_reason)
+    rejected_act = newest_acts.where(Act.status == ActStatus.REJECTED).limit(1)
+    rejected_visit = build_value(rejected_act, VISIT_PROJECTION.build_object(actor))
+    return {
+        "photos": build_list(photos, build_object(PhotoRead, JobPhoto)),
+        "quotes": build_list(quotes, build_object(QuoteRead, Quote)),
+        "acts": build_list(oldest_acts, ACT_SUMMARY_PROJECTION.build_object(actor)),
+        "conflict": conflict_reason.is_not(None),
+        "conflict_reason": conflict_reason,
+        "rework_visit": case((col(Job.status) == JobStatus.IN_PROGRESS, rejected_visit)),
     }
 
-    def create_job_response(job: Job) -> JobRead | ClientJobRead:
-        conflict_reason = _find_conflict_reason(acts[job.id])
-        return create_response(
-            ClientJobRead if actor.is_client else JobRead,
-            job,
-            photos=photos[job.id],
-            acts=acts[job.id],
-            quotes=quotes[job.id],
-            conflict=conflict_reason is not None,
-            conflict_reason=conflict_reason,
-            rework_visit=rework_visits.get(job.id),
-        )
 
-    return [create_job_response(job) for job in jobs]
+JOB_PROJECTION = Projection(Job, JobRead, ClientJobRead, _get_job_values)
 
 
 async def serialize_job(session: AsyncSession, actor: Actor, job: Job) -> JobRead | ClientJobRead:
-    return (await serialize_jobs(session, actor, [job]))[0]
+    return (await JOB_PROJECTION.fetch_responses(session, actor, [job.id]))[0]

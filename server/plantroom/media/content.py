@@ -47,8 +47,11 @@ def calculate_sha256(file: BinaryIO) -> str:
     return digest.hexdigest()
 
 
-def decode_image(file: BinaryIO, *, formats: list[str]) -> Image.Image:
-    """Decode the whole image, which also detects a truncated one."""
+def decode_image(file: BinaryIO, *, formats: list[str], is_draft: bool = False) -> Image.Image:
+    """Decode the whole image, which also detects a truncated one.
+
+    With `is_draft`, a JPEG is decoded at an eighth of its width and height.
+    """
     too_large_error = ApiError(
         ErrorCode.IMAGE_TOO_LARGE, f"image exceeds {limits.MAX_IMAGE_PIXELS} pixels"
     )
@@ -56,6 +59,8 @@ def decode_image(file: BinaryIO, *, formats: list[str]) -> Image.Image:
         image = Image.open(file, formats=formats)
         if image.width * image.height > limits.MAX_IMAGE_PIXELS:
             raise too_large_error
+        if is_draft:
+            image.draft(None, (1, 1))
         image.load()
     except Image.DecompressionBombError as error:
         raise too_large_error from error
@@ -96,10 +101,11 @@ def verify_content(file: BinaryIO) -> VerifiedContent:
     if _is_complete_pdf(file, size):
         extension = "pdf"
     else:
-        image = decode_image(file, formats=["JPEG", "PNG"])
+        image = decode_image(file, formats=["JPEG", "PNG"], is_draft=True)
         extension = "png" if image.format == "PNG" else "jpg"
         if image.getexif() or "xmp" in image.info:
-            file = _strip_metadata(image)
+            del image  # A PNG has no draft, so two copies would double the memory.
+            file = _strip_metadata(decode_image(file, formats=["JPEG", "PNG"]))
     return VerifiedContent(
         file=file,
         extension=extension,

@@ -39,7 +39,3 @@ class ReadingSeries(TenantModel, table=True):
     # Calculated from `samples`, for a cumulative meter
     usual_daily_use: Decimal | None = None
     monthly_use: list[dict[str, Any]] = Field(default_factory=list, sa_type=JSONB)
-
-    @property
-    def replaced(self) -> bool:
-        return any(time > self.read_at for time in self.replacement_times)

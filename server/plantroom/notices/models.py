@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Field
+from sqlmodel import Field, Index
 
 from plantroom.core.clock import get_current_time
 from plantroom.core.models import Record, Synced, create_enum_type, create_foreign_key, create_index
@@ -16,6 +16,7 @@ class Notice(Synced, Record, table=True):
         create_foreign_key("visit_id", "visits"),
         create_index("user_id", "revision", "id"),
         create_index("user_id", "created_at"),
+        Index("ix_notices_unread", "company_id", "user_id", postgresql_where="NOT read"),
     )
 
     user_id: UUID
@@ -31,7 +32,3 @@ class Notice(Synced, Record, table=True):
     reason: str | None = None
     read: bool = False
     created_at: datetime = Field(default_factory=get_current_time)
-
-    @property
-    def window_time(self) -> datetime:
-        return self.created_at

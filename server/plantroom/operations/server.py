@@ -1,3 +1,4 @@
+import gc
 import logging
 
 import uvicorn
@@ -14,8 +15,11 @@ SHUTDOWN_TIMEOUT_SECONDS = 30
 def run_api(settings: Settings, *, host: str, port: int) -> None:
     """Serve until SIGTERM or SIGINT, then finish the requests in progress."""
     logger.info("starting the API", extra={"host": host, "port": port})
+    app = create_app(settings)
+    # Each full garbage collection would otherwise traverse every module, model and schema.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings),
+        app,
         host=host,
         port=port,
         workers=1,

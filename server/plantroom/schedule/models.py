@@ -21,6 +21,7 @@ class Shift(Synced, Versioned, Record, table=True):
         create_foreign_key("department_id", "departments"),
         create_index("revision", "id"),
         create_index("end"),
+        create_index("department_id"),
     )
 
     user_id: UUID

@@ -1,7 +1,3 @@
-from collections.abc import Sequence
-
-from sqlmodel.ext.asyncio.session import AsyncSession
-
 from plantroom.auth.actor import Actor
 from plantroom.core.records import create_response
 from plantroom.schedule.models import ScheduleRequest
@@ -13,9 +9,3 @@ def serialize_schedule_request(actor: Actor, request: ScheduleRequest) -> Schedu
     can_read_note = actor.role in MANAGER_ROLES or request.user_id == actor.id
     note = request.note if can_read_note else None
     return create_response(ScheduleRequestRead, request, note=note)
-
-
-async def serialize_schedule_requests(
-    _: AsyncSession, actor: Actor, requests: Sequence[ScheduleRequest]
-) -> list[ScheduleRequestRead]:
-    return [serialize_schedule_request(actor, request) for request in requests]

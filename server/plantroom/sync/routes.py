@@ -1,3 +1,5 @@
+from fastapi import Response
+
 from plantroom.core.routing import create_router
 from plantroom.dependencies import AnyActor, ReadSession
 from plantroom.sync import service
@@ -6,9 +8,10 @@ from plantroom.sync.schemas import SyncPage
 router = create_router("sync")
 
 
-@router.get("/sync")
+@router.get("/sync", response_model=SyncPage)
 async def get_sync_page(
     actor: AnyActor, session: ReadSession, since: str | None = None
-) -> SyncPage:
+) -> Response:
     """Request again with `since` set to `cursor` until `hasMore` is false."""
-    return await service.get_sync_page(session, actor=actor, since=since)
+    page = await service.fetch_sync_page_json(session, actor=actor, since=since)
+    return Response(page, media_type="application/json")

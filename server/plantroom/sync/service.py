@@ -12,22 +12,28 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 from pydantic.alias_generators import to_camel
-from sqlalchemy import tuple_
-from sqlmodel import and_, col, or_, select, update
+from pydantic_core import to_json
+from sqlalchemy import ScalarSelect, tuple_
+from sqlmodel import and_, col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from plantroom import limits
 from plantroom.auth.actor import Actor
 from plantroom.core.clock import get_current_time
 from plantroom.core.pagination import Cursor
+from plantroom.core.projection import Projection
 from plantroom.core.schemas import RequestModel
 from plantroom.sync.collections import COLLECTIONS, SyncCollection
 from plantroom.sync.models import CompanyRevision, Removal, SyncEpoch
 from plantroom.sync.schemas import SyncChanges, SyncPage
 
 WINDOW_LENGTH = timedelta(days=limits.SYNC_WINDOW_DAYS)
+_NO_CHANGES = SyncChanges.model_validate({name: [] for name in SyncChanges.model_fields})
 
 Revision = Annotated[int, Field(ge=0, lt=2**63)]
+# A JSON array for each collection name
+JsonRecords = dict[str, str]
 
 
 class PassPosition(RequestModel):
@@ -76,8 +82,16 @@ async def _find_removed_ids(
     return removed_ids
 
 
-async def _fetch_rows(
-    session: AsyncSession,
+def _select_first_revision(statement: SelectOfScalar[Any]) -> ScalarSelect[Any]:
+    """Find the start of the window by its own index, so that a page does not scan the history.
+
+    Without OFFSET, PostgreSQL would find the minimum by that same scan.
+    """
+    rows = statement.with_only_columns(statement.selected_columns.revision).offset(0).subquery()
+    return select(func.min(rows.c.revision)).scalar_subquery()
+
+
+def _select_rows(
     *,
     actor: Actor,
     collection: SyncCollection[Any],
@@ -85,7 +99,7 @@ async def _fetch_rows(
     position: PassPosition,
     window_start: datetime,
     limit: int,
-) -> Sequence[Any]:
+) -> SelectOfScalar[Any]:
     statement = collection.select_visible(actor)
     columns = statement.selected_columns
     statement = statement.where(columns.revision > since, columns.revision <= position.until)
@@ -95,7 +109,29 @@ async def _fetch_rows(
     if since == 0 and collection.window_column:
         window_time = columns[collection.window_column]
         statement = statement.where(or_(window_time.is_(None), window_time >= window_start))
-    return (await session.exec(statement.order_by(columns.revision, columns.id).limit(limit))).all()
+        if position.after is None:
+            statement = statement.where(columns.revision >= _select_first_revision(statement))
+    return statement.order_by(columns.revision, columns.id).limit(limit)
+
+
+async def _fetch_records(
+    session: AsyncSession,
+    statement: SelectOfScalar[Any],
+    *,
+    actor: Actor,
+    collection: SyncCollection[Any],
+) -> tuple[Sequence[Any], str]:
+    """Return the rows of `statement`, with at least `revision` and `id`, and their JSON."""
+    serializer = collection.serializer
+    if isinstance(serializer, Projection):
+        columns = statement.selected_columns
+        connection = await session.connection()
+        keys = (
+            await connection.execute(statement.with_only_columns(columns.revision, columns.id))
+        ).all()
+        return keys, await serializer.fetch_json(session, actor, [id for _, id in keys])
+    rows = (await session.exec(statement)).all()
+    return rows, to_json([serializer(actor, row) for row in rows], by_alias=True).decode()
 
 
 async def _fetch_changes(
@@ -105,14 +141,13 @@ async def _fetch_changes(
     since: int,
     position: PassPosition,
     window_start: datetime,
-) -> tuple[dict[str, Sequence[Any]], PassPosition | None]:
+) -> tuple[JsonRecords, PassPosition | None]:
     """Return one page of records, and where the pass continues, or None at its end."""
-    changes: dict[str, Sequence[Any]] = {}
+    changes: JsonRecords = {}
     remaining_count = limits.SYNC_PAGE_SIZE
     for index in range(position.collection_index, len(COLLECTIONS)):
         collection = COLLECTIONS[index]
-        rows = await _fetch_rows(
-            session,
+        statement = _select_rows(
             actor=actor,
             collection=collection,
             since=since,
@@ -120,8 +155,9 @@ async def _fetch_changes(
             window_start=window_start,
             limit=remaining_count,
         )
-        serialize = collection.serialize
-        changes[collection.name] = await serialize(session, actor, rows) if serialize else rows
+        rows, changes[collection.name] = await _fetch_records(
+            session, statement, actor=actor, collection=collection
+        )
         remaining_count -= len(rows)
         if remaining_count == 0:
             last_key = (rows[-1].revision, rows[-1].id)
@@ -132,8 +168,18 @@ async def _fetch_changes(
     return changes, None
 
 
-async def get_sync_page(session: AsyncSession, *, actor: Actor, since: str | None) -> SyncPage:
-    """Return the page after the cursor `since`. An unusable cursor starts a full download."""
+def _encode_page(page: SyncPage, changes: JsonRecords) -> str:
+    """Add `changes` to `page` without parsing them, which would take longer than their queries."""
+    collections = ",".join(
+        f'"{field.alias}":{changes.get(name, "[]")}'
+        for name, field in SyncChanges.model_fields.items()
+    )
+    other_fields = page.model_dump_json(by_alias=True, exclude={"changes"})
+    return f'{other_fields.removesuffix("}")},"changes":{{{collections}}}}}'
+
+
+async def fetch_sync_page_json(session: AsyncSession, *, actor: Actor, since: str | None) -> str:
+    """Return the `SyncPage` after the cursor `since`. An unusable cursor starts a full download."""
     statement = select(CompanyRevision.revision, select(SyncEpoch.epoch).scalar_subquery()).where(
         CompanyRevision.company_id == actor.company_id
     )
@@ -146,7 +192,7 @@ async def get_sync_page(session: AsyncSession, *, actor: Actor, since: str | Non
         cursor = SyncCursor(epoch=epoch, user_id=actor.id, access_version=actor.access_version)
         reset = True
 
-    changes: dict[str, Sequence[Any]] = {}
+    changes: JsonRecords = {}
     removed_ids: dict[str, list[UUID]] = {}
     if cursor.since < revision:
         if cursor.position is None and not reset:
@@ -158,17 +204,16 @@ async def get_sync_page(session: AsyncSession, *, actor: Actor, since: str | Non
         if cursor.position is None:
             cursor.since = position.until
 
-    return SyncPage(
+    page = SyncPage(
         cursor=cursor.encode(),
         has_more=cursor.since < revision,
         reset=reset,
         epoch=str(epoch),
         window_start=window_start,
-        changes=SyncChanges.model_validate(
-            {collection.name: changes.get(collection.name, []) for collection in COLLECTIONS}
-        ),
+        changes=_NO_CHANGES,
         removed_ids=removed_ids,
     )
+    return _encode_page(page, changes)
 
 
 async def reset_epoch(session: AsyncSession) -> None:

@@ -1,39 +1,38 @@
-from collections.abc import Sequence
+from typing import Any
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
-from plantroom.acts.serializers import serialize_acts
+from plantroom.acts.serializers import ACT_PROJECTION
 from plantroom.auth.actor import Actor
-from plantroom.core.records import create_response, load_children
-from plantroom.visits.models import Answer, Material, VisitPhoto
-from plantroom.visits.schemas import ClientVisitRead, VisitRead
+from plantroom.core.projection import FieldValues, Projection, build_list, build_object
+from plantroom.core.schemas import ResponseModel
+from plantroom.media.schemas import PhotoRead
+from plantroom.visits.models import Answer, Material, VisitPhoto, VisitRow
+from plantroom.visits.schemas import (
+    AnswerRead,
+    ClientAnswerRead,
+    ClientVisitRead,
+    MaterialRead,
+    VisitRead,
+)
 
 
-async def serialize_visits(
-    session: AsyncSession, actor: Actor, acts: Sequence[Act]
-) -> list[VisitRead | ClientVisitRead]:
-    """Return the visit of each act, in full."""
-    ids = [act.visit_id for act in acts]
-    answers, materials, photos = [
-        await load_children(
-            session,
-            select(model).order_by(col(model.position)),
-            parent_column="visit_id",
-            parent_ids=ids,
-        )
-        for model in (Answer, Material, VisitPhoto)
-    ]
-    return [
-        create_response(
-            ClientVisitRead if actor.is_client else VisitRead,
-            act,
-            id=act.visit_id,
-            answers=answers[act.visit_id],
-            materials=materials[act.visit_id],
-            photos=photos[act.visit_id],
-            act=act_response,
-        )
-        for act, act_response in zip(acts, await serialize_acts(session, actor, acts), strict=True)
-    ]
+def _build_rows(schema: type[ResponseModel], model: type[VisitRow]) -> ColumnElement[Any]:
+    rows = select(model).where(model.visit_id == Act.visit_id).order_by(col(model.position))
+    return build_list(rows, build_object(schema, model))
+
+
+def _get_visit_values(actor: Actor) -> FieldValues:
+    return {
+        "id": Act.visit_id,
+        "answers": _build_rows(ClientAnswerRead if actor.is_client else AnswerRead, Answer),
+        "materials": _build_rows(MaterialRead, Material),
+        "photos": _build_rows(PhotoRead, VisitPhoto),
+        "act": ACT_PROJECTION.build_object(actor),
+    }
+
+
+# A visit is read through its act, which holds a copy of its columns.
+VISIT_PROJECTION = Projection(Act, VisitRead, ClientVisitRead, _get_visit_values)

@@ -8,7 +8,7 @@ from plantroom.acts.models import Act
 from plantroom.acts.visibility import select_visible_acts
 from plantroom.auth.actor import Actor
 from plantroom.buildings.models import Building, Equipment
-from plantroom.core.records import get_record
+from plantroom.core.records import get_record, insert_rows
 from plantroom.core.tenancy import lock_company
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.jobs.events import record_job_event
@@ -23,7 +23,7 @@ from plantroom.notices.service import create_notices, get_manager_ids
 from plantroom.visits.models import Answer, Material, Visit, VisitPhoto
 from plantroom.visits.rules import decode_signature, detect_conflict, format_act_number
 from plantroom.visits.schemas import AnswerResult, ClientVisitRead, VisitCreate, VisitRead
-from plantroom.visits.serializers import serialize_visits
+from plantroom.visits.serializers import VISIT_PROJECTION
 
 
 async def get_visit(
@@ -32,7 +32,7 @@ async def get_visit(
     act = await session.scalar(select_visible_acts(actor).where(Act.visit_id == visit_id))
     if act is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Visit {visit_id} was not found")
-    return (await serialize_visits(session, actor, [act]))[0]
+    return (await VISIT_PROJECTION.fetch_responses(session, actor, [act.id]))[0]
 
 
 async def _require_building_equipment(
@@ -50,21 +50,16 @@ async def _require_building_equipment(
             )
 
 
-def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCreate) -> None:
+async def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCreate) -> None:
     session.add(visit)
-    answers = [
-        dict(answer) | answer.model_dump(mode="json", include={"warnings"})
-        for answer in body.answers
-    ]
+    parent_key = {"company_id": visit.company_id, "visit_id": visit.id}
     for model, items in (
-        (Answer, answers),
-        (Material, [dict(material) for material in body.materials]),
-        (VisitPhoto, [dict(photo) for photo in body.photos]),
+        (Answer, body.answers),
+        (Material, body.materials),
+        (VisitPhoto, body.photos),
     ):
-        session.add_all(
-            model(company_id=visit.company_id, visit_id=visit.id, position=index, **item)
-            for index, item in enumerate(items)
-        )
+        rows = [parent_key | {"position": index} | vars(item) for index, item in enumerate(items)]
+        await insert_rows(session, model, rows)
 
 
 def _create_act(*, job: Job, visit: Visit, body: VisitCreate) -> Act:
@@ -98,7 +93,7 @@ async def _store_visit(
     act.conflict_reason = detect_conflict(
         job=job, technician_id=actor.id, is_building_archived=building.archived
     )
-    _add_visit_rows(session, visit=visit, body=body)
+    await _add_visit_rows(session, visit=visit, body=body)
     session.add(act)
     if act.conflict_reason is None:
         job.status = JobStatus.SUBMITTED
