@@ -13,3 +13,10 @@ it('falls back to British English', () => {
     locale: 'en-GB',
   });
 });
+
+it("prefers the picked language to the phone's", () => {
+  expect(resolveLocale(['es-MX'], 'fr')).toEqual({
+    language: 'fr',
+    locale: 'fr-FR',
+  });
+});

@@ -3,6 +3,7 @@ import {
   type ReactNode,
   useContext,
   useEffect,
+  useLayoutEffect,
   useMemo,
   useState,
 } from 'react';
@@ -78,7 +79,7 @@ export function LocaleProvider({
     [phoneLocale, pickedLanguage, storage],
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (i18n.language !== value.language) {
       i18n.changeLanguage(value.language);
     }

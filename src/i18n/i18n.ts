@@ -23,7 +23,12 @@ i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
     LANGUAGE_CODES.map(code => [
       code,
-      { translation: languages[code].translation },
+      {
+        // A getter also loads a language that only a document uses.
+        get translation() {
+          return languages[code].loadTranslations();
+        },
+      },
     ]),
   ),
   lng: DEFAULT_LANGUAGE,

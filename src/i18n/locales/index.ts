@@ -1,4 +1,4 @@
-import { en } from './en';
+import type { en } from './en';
 
 export type Translations = typeof en;
 
@@ -7,11 +7,26 @@ interface Language {
   name: string;
   /** Formats dates and numbers when the phone has no region for the language. */
   defaultLocale: string;
-  translation: Translations;
+  /** Requires the texts on first use, so that other languages cost no start time. */
+  loadTranslations(): Translations;
 }
 
 export const languages = {
-  en: { name: 'English', defaultLocale: 'en-GB', translation: en },
+  en: {
+    name: 'English',
+    defaultLocale: 'en-GB',
+    loadTranslations: () => (require('./en') as typeof import('./en')).en,
+  },
+  es: {
+    name: 'Español',
+    defaultLocale: 'es-ES',
+    loadTranslations: () => (require('./es') as typeof import('./es')).es,
+  },
+  fr: {
+    name: 'Français',
+    defaultLocale: 'fr-FR',
+    loadTranslations: () => (require('./fr') as typeof import('./fr')).fr,
+  },
 } satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof languages;

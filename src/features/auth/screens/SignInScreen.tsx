@@ -101,7 +101,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               }
             />
           </View>
-          <LanguageSegments />
+          <View style={tw`w-52 self-center`}>
+            <LanguageSegments isCompact />
+          </View>
         </View>
       </ScrollView>
     </ScreenFrame>

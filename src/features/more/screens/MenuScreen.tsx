@@ -44,6 +44,7 @@ export function MenuScreen() {
           </RowGroup>
         </Fragment>
       ))}
+      <SectionHeader title={t('auth.language')} />
       <LanguageSegments />
       <InlineMessage message={error} />
       <Button
