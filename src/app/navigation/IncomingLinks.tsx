@@ -71,7 +71,7 @@ export function IncomingLinkOpener() {
     if (link !== null) {
       pendingLink.setValue(null);
       if (!openLink(link)) {
-        showToast(t('notices.unavailable'), 'error');
+        showToast(t('errors.codes.not_found'), 'error');
       }
     }
   }, [link, pendingLink, openLink, showToast, t]);

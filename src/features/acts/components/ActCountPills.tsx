@@ -24,10 +24,12 @@ export function ActCountPills({ act }: { act: ActSummary }) {
         />
       ) : null}
       {act.materialCount > 0 && (
-        <Pill label={t('acts.materials', { count: act.materialCount })} />
+        <Pill
+          label={t('visits.materials.count', { count: act.materialCount })}
+        />
       )}
       {act.photoCount > 0 && (
-        <Pill label={t('acts.photos', { count: act.photoCount })} />
+        <Pill label={t('visits.photos.count', { count: act.photoCount })} />
       )}
     </>
   );

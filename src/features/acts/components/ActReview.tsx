@@ -41,7 +41,7 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
       title={decision.canDecide ? t('acts.reviewTitle') : documentTitle}
       action={{
         icon: 'share-variant-outline',
-        label: t('acts.sharePdf'),
+        label: t('media.sharePdf'),
         onPress: () => sharePdf(act.pdfRemoteKey, documentTitle),
       }}
       isScrollable={false}

@@ -35,7 +35,7 @@ export function ActStatusMessage({ act }: { act: ActSummary }) {
     return (
       <InlineMessage
         icon="call-split"
-        title={t('acts.conflict')}
+        title={t('jobs.conflict')}
         message={isManager ? `${reason} ${t('acts.conflictOptions')}` : reason}
       />
     );

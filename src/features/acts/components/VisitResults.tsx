@@ -22,7 +22,7 @@ export function VisitResults({ visit }: { visit: Visit }) {
       ),
     },
     { label: t('acts.results.workSummary'), value: act.workSummary },
-    { label: t('acts.results.clientRemarks'), value: act.clientRemarks },
+    { label: t('visits.act.clientRemarks'), value: act.clientRemarks },
     { label: t('acts.results.signedBy'), value: act.signerName },
   ].filter(({ value }) => value !== '');
 
@@ -39,7 +39,7 @@ export function VisitResults({ visit }: { visit: Visit }) {
       <AnswerGroups answers={visit.answers} />
       {materials.length > 0 && (
         <>
-          <SectionHeader title={t('acts.results.materials')} />
+          <SectionHeader title={t('visits.materials.title')} />
           <MaterialList materials={materials} />
         </>
       )}

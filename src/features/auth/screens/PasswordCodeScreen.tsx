@@ -55,7 +55,7 @@ export function PasswordCodeScreen({ route }: ScreenProps<'PasswordCode'>) {
       <PasswordField
         control={form.control}
         name="password"
-        label={t('auth.code.newPassword')}
+        label={t('users.password.new')}
         hint={t(`auth.code.${purpose}.passwordHint`, {
           min: limits.minPasswordLength,
         })}

@@ -26,7 +26,7 @@ function AnswerLine({ answer }: { answer: Answer }) {
           </Text>
         )}
         {answer.result === 'fault' && (
-          <Pill label={t('buildings.equipment.results.fault')} tone="danger" />
+          <Pill label={t('visits.results.fault')} tone="danger" />
         )}
       </View>
       {answer.comment !== '' && (

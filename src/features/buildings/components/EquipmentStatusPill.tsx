@@ -16,13 +16,9 @@ export function EquipmentStatusPill({
 }: EquipmentStatusPillProps) {
   const { t } = useTranslation();
   if (listUnitFaults(building, unit).length > 0) {
-    return (
-      <Pill label={t('buildings.equipment.results.fault')} tone="danger" />
-    );
+    return <Pill label={t('visits.results.fault')} tone="danger" />;
   }
   return (
-    unit.lastCheck && (
-      <Pill label={t('buildings.equipment.results.ok')} tone="success" />
-    )
+    unit.lastCheck && <Pill label={t('visits.results.ok')} tone="success" />
   );
 }

@@ -39,7 +39,7 @@ function VisitRow({ act }: { act: Act }) {
           <ActStatusPill status={act.status} />
           {act.faultCount > 0 && (
             <Pill
-              label={t('buildings.history.faults', { count: act.faultCount })}
+              label={t('acts.faults', { count: act.faultCount })}
               tone="danger"
               icon="alert-outline"
             />

@@ -53,7 +53,7 @@ function BuildingDetail({ building }: { building: Building }) {
         />
       ) : (
         <Button
-          label={t('buildings.newJob')}
+          label={t('jobs.newJob')}
           icon="plus"
           onPress={() => navigation.navigate('JobForm', params)}
         />

@@ -38,7 +38,7 @@ export function ClientRequestFormScreen({
       <SelectField
         control={control}
         name="buildingId"
-        label={t('clientRequests.form.building')}
+        label={t('jobs.fields.building')}
         options={buildings.map(({ id, name, address }) => ({
           value: id,
           label: name,
@@ -63,7 +63,7 @@ export function ClientRequestFormScreen({
         multiline
         isOptional
       />
-      <FieldFrame label={t('clientRequests.form.photos')} isOptional>
+      <FieldFrame label={t('visits.photos.title')} isOptional>
         <PhotoGrid
           remoteKeys={photos.value}
           maxCount={limits.maxClientRequestPhotos}

@@ -87,7 +87,7 @@ export function FaultCard({ building, fault }: FaultCardProps) {
               })
             }
           />
-          <Button label={t('faults.createJob')} onPress={createJob} />
+          <Button label={t('jobs.form.create')} onPress={createJob} />
         </ButtonRow>
       )}
       <View style={tw`flex-row justify-between gap-3`}>

@@ -26,7 +26,7 @@ export function ChecklistSummaryRow({
     const equipmentIds = new Set(
       answers.flatMap(answer => answer.equipmentId ?? []),
     );
-    const items = t('jobs.form.itemCount', { count: answers.length });
+    const items = t('templates.itemCount', { count: answers.length });
     const equipment = t('jobs.detail.equipmentCount', {
       count: equipmentIds.size,
     });

@@ -24,7 +24,7 @@ export function JobActs({ acts }: { acts: readonly ActSummary[] }) {
         {[...acts].reverse().map(act => (
           <ListRow
             key={act.id}
-            title={t('jobs.detail.act', { number: act.number })}
+            title={t('acts.documentTitle', { number: act.number })}
             subtitle={joinDetails(
               formatDateTime(act.closedAt),
               users.get(act.technicianId)?.fullName,

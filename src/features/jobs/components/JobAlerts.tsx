@@ -16,7 +16,7 @@ export function JobAlerts({ job }: { job: Job }) {
   return (
     <>
       <InlineMessage
-        title={t('jobs.detail.rejected')}
+        title={t('visits.rejected')}
         message={getRejectionReason(job)}
       />
       {job.conflictReason && (
@@ -27,7 +27,7 @@ export function JobAlerts({ job }: { job: Job }) {
           action={
             isManager && visitId
               ? {
-                  label: t('jobs.detail.reviewAct'),
+                  label: t('acts.reviewTitle'),
                   onPress: () => navigation.navigate('ActReview', { visitId }),
                 }
               : undefined

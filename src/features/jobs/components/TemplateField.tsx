@@ -16,7 +16,7 @@ export function TemplateField<Values extends FieldValues>(
     (template): SelectOption => ({
       value: template.id,
       label: template.name,
-      description: t('jobs.form.itemCount', { count: template.items.length }),
+      description: t('templates.itemCount', { count: template.items.length }),
       icon: 'format-list-checks',
     }),
   );

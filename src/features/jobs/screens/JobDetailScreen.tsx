@@ -124,10 +124,10 @@ export function JobDetailScreen({
     return <JobDetail job={job} sections={renderSections(job)} {...detail} />;
   }
   if (isGone) {
-    return <MissingRecordScreen title={t('jobs.job')} />;
+    return <MissingRecordScreen title={t('jobs.types.job')} />;
   }
   return (
-    <StackScreen title={t('jobs.job')}>
+    <StackScreen title={t('jobs.types.job')}>
       <CacheGate>
         {error ? (
           <ErrorState message={getErrorMessage(error)} onRetry={retry} />

@@ -24,7 +24,7 @@ export function NoticeRow({ notice }: { notice: ListedNotice }) {
     markRead([notice]);
     const link = getLink(notice);
     if (!link || !openLink(link)) {
-      showToast(t('notices.unavailable'), 'error');
+      showToast(t('errors.codes.not_found'), 'error');
     }
   }
 

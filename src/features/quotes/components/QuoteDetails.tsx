@@ -37,7 +37,7 @@ export function QuoteDetails({ quote, children }: QuoteDetailsProps) {
             decider?.fullName,
             formatDateTime(quote.decidedAt),
             quote.rejectReason &&
-              t('quotes.reason', { reason: quote.rejectReason }),
+              t('notices.reason', { reason: quote.rejectReason }),
           )}
         </Text>
       ) : (

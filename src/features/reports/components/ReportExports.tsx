@@ -20,7 +20,7 @@ export function ReportExports({ report }: { report: MonthReport }) {
   } as const;
   return (
     <>
-      <SectionHeader title={t('reports.exports.title')} />
+      <SectionHeader title={t('common.share')} />
       <RowGroup>
         <ExportRow
           icon="file-table-outline"

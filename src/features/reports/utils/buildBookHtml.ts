@@ -27,9 +27,9 @@ function renderEquipment({ equipment }: Building, t: TFunction): Html {
   return markup`<h2>${t('visits.document.equipment')}</h2>
     <table>
       <thead><tr>
-        <th class="narrow">${t('reports.book.equipmentKind')}</th>
-        <th>${t('reports.book.equipmentLabel')}</th>
-        <th class="narrow">${t('reports.book.serial')}</th>
+        <th class="narrow">${t('buildings.equipment.kind')}</th>
+        <th>${t('buildings.equipment.label')}</th>
+        <th class="narrow">${t('buildings.equipment.serial')}</th>
       </tr></thead>
       <tbody>${rows}</tbody>
     </table>`;
@@ -52,7 +52,7 @@ function renderEntries(
   return markup`<h2>${t('reports.book.entries')}</h2>
     <table>
       <thead><tr>
-        <th class="narrow">${t('reports.book.date')}</th>
+        <th class="narrow">${t('buildings.book.date')}</th>
         <th>${t('reports.book.entry')}</th>
         <th class="narrow">${t('reports.book.author')}</th>
       </tr></thead>

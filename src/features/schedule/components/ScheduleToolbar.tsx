@@ -26,7 +26,7 @@ export function ScheduleToolbar({ screen }: { screen: ScheduleScreenState }) {
       />
       {isLongGrid && (
         <SearchField
-          label={t('schedule.searchPeople')}
+          label={t('users.search')}
           value={screen.query}
           onChangeText={screen.setQuery}
         />
@@ -74,7 +74,7 @@ export function ScheduleToolbar({ screen }: { screen: ScheduleScreenState }) {
           },
           {
             icon: 'account-group-outline',
-            label: t('schedule.departments'),
+            label: t('departments.title'),
             onPress: () => navigation.navigate('Departments'),
           },
         ]}

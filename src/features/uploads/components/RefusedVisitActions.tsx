@@ -20,7 +20,7 @@ export function RefusedVisitActions({ item }: { item: OutboxItem }) {
     <>
       {hasDraft && (
         <Button
-          label={t('uploads.correctVisit')}
+          label={t('visits.correct')}
           icon="pencil-outline"
           onPress={() => correctVisit(item.id)}
         />
@@ -28,7 +28,7 @@ export function RefusedVisitActions({ item }: { item: OutboxItem }) {
       <ButtonRow>
         {pdfKey && (
           <Button
-            label={t('uploads.sharePdf')}
+            label={t('media.sharePdf')}
             variant="secondary"
             onPress={() => sharePdf(pdfKey, item.label.subject)}
           />

@@ -30,7 +30,7 @@ export function AccountActions({ user }: { user: User }) {
           <ListRow
             icon="clipboard-text-outline"
             tone={user.active ? 'info' : 'warning'}
-            title={t('users.openJobs', { count: openJobCount })}
+            title={t('buildings.openJobs', { count: openJobCount })}
             subtitle={user.active ? null : t('users.reassignHint')}
             onPress={() =>
               navigation.navigate('JobList', { assigneeId: user.id })

@@ -48,7 +48,7 @@ function NewUserForm() {
         <PasswordField
           control={form.control}
           name="password"
-          label={t('users.password.label')}
+          label={t('auth.password')}
           hint={t('users.password.issueHint', {
             min: limits.minPasswordLength,
           })}

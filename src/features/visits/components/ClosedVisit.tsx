@@ -30,7 +30,7 @@ export function ClosedVisit({ draft }: { draft: VisitDraft }) {
   const navigation = useNavigation();
   const correctVisit = useCorrectVisit();
   const hasFailed = useVisitItem(id)?.state === 'failed';
-  const title = t('visits.act.documentTitle', { number: getActNumber(draft) });
+  const title = t('acts.documentTitle', { number: getActNumber(draft) });
   return (
     <StackScreen
       title={title}

@@ -69,7 +69,7 @@ export function useAct(draft: VisitDraft) {
     if (result && navigation.isFocused()) {
       navigation.navigate('PdfDocument', {
         remoteKey: result.data,
-        title: t('visits.act.documentTitle', { number: getActNumber(draft) }),
+        title: t('acts.documentTitle', { number: getActNumber(draft) }),
       });
     }
   }

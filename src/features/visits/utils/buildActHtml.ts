@@ -114,7 +114,7 @@ function renderSignature(draft: VisitDraft, format: DocumentFormat): Html {
   const { signature, signerName } = draft;
   const { t } = format;
   const name = signerName.trim();
-  const title = t('visits.act.documentTitle', { number: getActNumber(draft) });
+  const title = t('acts.documentTitle', { number: getActNumber(draft) });
   const status = signature
     ? t('visits.document.signedAt', {
         time: formatDateTime(signature.signedAt, format),
@@ -146,7 +146,7 @@ export function buildActHtml({ draft, thumbnails, now }: ActContent): string {
   const closedAt = draft.signature?.signedAt ?? now.toISOString();
   return renderDocument({
     language: format.language,
-    title: t('visits.act.documentTitle', { number }),
+    title: t('acts.documentTitle', { number }),
     heading: t('visits.document.title'),
     subheading: joinDetails(
       t('visits.document.number', { number }),
@@ -155,9 +155,9 @@ export function buildActHtml({ draft, thumbnails, now }: ActContent): string {
     companyName: company.name,
     body: markup`<div class="facts">
       ${renderFact(t('visits.document.building'), building.name, building.address)}
-      ${renderFact(t('visits.document.job', { number: job.number }), job.title)}
-      ${renderFact(t('visits.document.technician'), draft.technicianName)}
-      ${renderFact(t('visits.document.onSite'), formatPeriod(draft.startedAt, closedAt, format))}
+      ${renderFact(t('jobs.jobWithNumber', { number: job.number }), job.title)}
+      ${renderFact(t('common.roles.technician'), draft.technicianName)}
+      ${renderFact(t('acts.results.onSite'), formatPeriod(draft.startedAt, closedAt, format))}
     </div>
     ${renderTextSection(t('visits.act.workSummary'), draft.workSummary)}
     ${draft.answers.length > 0 && renderChecklist(draft.answers.map(toAnswer), format)}

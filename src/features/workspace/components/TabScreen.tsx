@@ -44,7 +44,7 @@ function useBellAction(): BrandHeaderAction | undefined {
     label:
       unreadCount > 0
         ? t('workspace.unreadNotices', { count: unreadCount })
-        : t('workspace.notices'),
+        : t('notices.title'),
     badgeCount: unreadCount,
     onPress: () => navigation.navigate('Notices'),
   };
