@@ -20,7 +20,10 @@ module.exports = {
   ],
   globalSetup: '<rootDir>/__tests__/support/setTimeZone.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupLibraryMocks.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setupLibraryMocks.js',
+    '<rootDir>/__tests__/support/setupTestingLibrary.js',
+  ],
   // With an empty cache, the first render also transpiles React Native.
   testTimeout: 120_000,
 };
