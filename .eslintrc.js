@@ -119,6 +119,13 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {
+            paths: [
+              {
+                name: 'date-fns',
+                message:
+                  'Import from date-fns/<function>: Metro bundles every export of the index.',
+              },
+            ],
             patterns: [
               {
                 group: PHONE_ONLY_LIBRARIES,

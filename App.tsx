@@ -2,6 +2,7 @@ import { ErrorBoundary } from '@/app/components/ErrorBoundary';
 import { SessionRouter } from '@/app/navigation/SessionRouter';
 import { RootProviders } from '@/app/providers/RootProviders';
 import type { DeviceServices } from '@/services/device/types';
+import { ThemeProvider } from '@/theme';
 
 interface AppProps {
   device: DeviceServices;
@@ -11,10 +12,13 @@ interface AppProps {
 
 export default function App({ device, apiUrl }: AppProps) {
   return (
-    <RootProviders device={device} apiUrl={apiUrl}>
-      <ErrorBoundary>
-        <SessionRouter />
-      </ErrorBoundary>
-    </RootProviders>
+    <ThemeProvider>
+      {' '}
+      <RootProviders device={device} apiUrl={apiUrl}>
+        <ErrorBoundary>
+          <SessionRouter />
+        </ErrorBoundary>
+      </RootProviders>
+    </ThemeProvider>
   );
 }

@@ -35,6 +35,15 @@ body {
   flex-direction: column;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. With `display: none`, FlashList
+ * would measure its rows as empty and render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll indicators take no layout space. */
 * {
   scrollbar-width: none;

@@ -1,4 +1,5 @@
 export { type ColorName, type Colors, lightColors, type Tone } from './colors';
+export { ThemeProvider } from './ThemeProvider';
 export {
   MAX_CHROME_FONT_SCALE,
   type TextVariant,

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { create, type TailwindFn } from 'twrnc';
 
 import { type Colors, darkColors, lightColors } from './colors';
@@ -11,14 +11,20 @@ export interface Theme {
   tw: TailwindFn;
 }
 
-function createTheme(scheme: Theme['scheme'], colors: Colors): Theme {
-  const tw = create({ theme: { extend: { colors, borderRadius: radii } } });
-  return { scheme, colors, tw };
+const themes: Partial<Record<Theme['scheme'], Theme>> = {};
+
+/** Creates each theme on first use, because resolving a Tailwind config delays the start. */
+function getTheme(scheme: Theme['scheme']): Theme {
+  const colors = scheme === 'dark' ? darkColors : lightColors;
+  return (themes[scheme] ??= {
+    scheme,
+    colors,
+    tw: create({ theme: { extend: { colors, borderRadius: radii } } }),
+  });
 }
 
-const lightTheme = createTheme('light', lightColors);
-const darkTheme = createTheme('dark', darkColors);
+export const SchemeContext = createContext<Theme['scheme']>('light');
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return getTheme(useContext(SchemeContext));
 }

@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { ApiError } from '../api/ApiError';
 import { getRetryDelayMs } from '../runtime/backoff';
 import {

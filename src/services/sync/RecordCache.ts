@@ -55,9 +55,7 @@ export class RecordCache {
     name: Name,
   ): ReadonlyMap<string, CachedRecord<Name>> {
     const chunks = this.snapshot.getValue()[name] ?? NO_CHUNKS;
-    const index =
-      this.indexes.get(chunks) ??
-      new Map(chunks.flat().map(record => [record.id, record]));
+    const index = this.indexes.get(chunks) ?? indexRecords(chunks);
     this.indexes.set(chunks, index);
     return index as ReadonlyMap<string, CachedRecord<Name>>;
   }
@@ -124,6 +122,14 @@ export class RecordCache {
       await this.storage.remove(await this.storage.listKeys(CACHE_PREFIX));
     });
   }
+}
+
+function indexRecords(chunks: Chunks): Map<string, unknown> {
+  const index = new Map<string, unknown>();
+  for (const chunk of chunks) {
+    chunk.forEach(record => index.set(record.id, record));
+  }
+  return index;
 }
 
 function getGenerationPrefix(generation: string): string {

@@ -21,13 +21,16 @@ export function updateChunks(
     ...removedIds,
     ...changedRecords.map(({ id }) => id),
   ]);
-  // The smallest chunk is always repacked, so that it absorbs new records.
-  const minLength = Math.min(...chunks.map(chunk => chunk.length));
-  const smallestChunk = chunks.find(chunk => chunk.length === minLength);
-  const isAffected = (chunk: Chunks[number]): boolean =>
-    chunk === smallestChunk || chunk.some(({ id }) => staleIds.has(id));
+  const affectedChunks = new Set(
+    chunks.filter(chunk => chunk.some(({ id }) => staleIds.has(id))),
+  );
+  const storedIds = new Set([...affectedChunks].flat().map(({ id }) => id));
+  if (changedRecords.some(({ id }) => !storedIds.has(id))) {
+    // The smallest chunk absorbs new records, which keeps the chunks few.
+    const minLength = Math.min(...chunks.map(chunk => chunk.length));
+    affectedChunks.add(chunks.find(chunk => chunk.length === minLength) ?? []);
+  }
 
-  const affectedChunks = new Set(chunks.filter(isAffected));
   const repackedChunks = packRecords([
     ...[...affectedChunks].flat().filter(({ id }) => !staleIds.has(id)),
     ...changedRecords.filter(({ id }) => !removedIds.has(id)),

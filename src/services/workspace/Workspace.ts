@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { ApiError } from '../api/ApiError';
 import { createApiClient, type ApiClient } from '../api/client';
 import { fetchSyncPage } from '../api/endpoints/sync.api';

@@ -1,16 +1,22 @@
-import { lightFormat, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A `Date`, an ISO 8601 instant, or a date-only string (`2027-08-31`). */
 export type DateInput = Date | string;
 
 /** Reads a date-only string as local midnight; `new Date` would use UTC. */
 export function parseDate(value: DateInput): Date {
-  return typeof value === 'string' ? parseISO(value) : value;
+  if (typeof value !== 'string') {
+    return value;
+  }
+  // The engine parses a UTC instant about ten times as fast as `parseISO`.
+  return value.endsWith('Z') ? new Date(value) : parseISO(value);
 }
 
 /** Returns the local calendar day as a date-only string. */
 export function toDateString(value: DateInput): string {
-  return lightFormat(parseDate(value), 'yyyy-MM-dd');
+  return formatISO(parseDate(value), { representation: 'date' });
 }
 
 export interface ZonedTime {

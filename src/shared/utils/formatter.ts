@@ -1,8 +1,6 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  isSameYear,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 import { type DateInput, parseDate } from './dates';

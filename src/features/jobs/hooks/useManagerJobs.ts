@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import {
   filterJobs,
+  filterJobsByDay,
   filterJobsByPeriod,
   type JobFilter,
   type JobPeriod,
@@ -11,6 +12,7 @@ import {
   buildSectionedItems,
   getDaySection,
 } from '../utils/jobSections';
+import { sortJobs } from '../utils/jobState';
 import { useToday } from './useToday';
 import { useVisibleJobs } from './useVisibleJobs';
 
@@ -19,26 +21,30 @@ export function useManagerJobs() {
   const today = useToday();
   const [period, setPeriod] = useState<JobPeriod>({ kind: 'today' });
 
+  const todayJobs = useMemo(() => filterJobsByDay(jobs, today), [jobs, today]);
+
   const items = useMemo(() => {
-    const periodJobs = filterJobsByPeriod(jobs, period, today);
+    const periodJobs = sortJobs(
+      period.kind === 'today'
+        ? todayJobs
+        : filterJobsByPeriod(jobs, period, today),
+    );
     return period.kind === 'thisWeek'
       ? buildSectionedItems(periodJobs, getDaySection)
       : periodJobs.map(job => buildJobItem(job, false));
-  }, [jobs, period, today]);
+  }, [jobs, todayJobs, period, today]);
 
   const counts = useMemo(() => {
     const countJobs = (filter: JobFilter): number =>
       filterJobs(jobs, { filter }, today).length;
     return {
-      today: filterJobsByPeriod(jobs, { kind: 'today' }, today).filter(
-        job => job.status !== 'cancelled',
-      ).length,
+      today: todayJobs.filter(job => job.status !== 'cancelled').length,
       overdue: countJobs('overdue'),
       noTime: countJobs('noTime'),
       unassigned: countJobs('unassigned'),
       conflict: countJobs('conflict'),
     };
-  }, [jobs, today]);
+  }, [jobs, todayJobs, today]);
 
   return { period, setPeriod, items, counts, hasJobs: jobs.length > 0 };
 }

@@ -4,9 +4,9 @@ import { useJobVisits } from '@/features/visits';
 import { useCollection, useWorkspace } from '@/services/workspace/hooks';
 import { useDisclosure } from '@/shared/hooks';
 
-import { filterJobsByPeriod } from '../utils/jobFilters';
+import { filterJobs, filterJobsByPeriod } from '../utils/jobFilters';
 import { buildSectionedItems } from '../utils/jobSections';
-import { getMyJobSection, selectMyJobs } from '../utils/myJobs';
+import { getMyJobSection, isVisitClosed, selectMyJobs } from '../utils/myJobs';
 import { useJobSearch } from './useJobSearch';
 import { useToday } from './useToday';
 import { useVisibleJobs } from './useVisibleJobs';
@@ -35,9 +35,8 @@ export function useMyJobs() {
   const counts = useMemo(
     () => ({
       today: filterJobsByPeriod(jobs, { kind: 'today' }, today).length,
-      overdue: jobs.filter(
-        job =>
-          getMyJobSection(job, visits.get(job.id), today).kind === 'overdue',
+      overdue: filterJobs(jobs, { filter: 'overdue' }, today).filter(
+        job => !isVisitClosed(visits.get(job.id)),
       ).length,
       thisWeek: filterJobsByPeriod(jobs, { kind: 'thisWeek' }, today).length,
     }),

@@ -1,11 +1,14 @@
-import { addDays, addWeeks, isSameDay, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Job } from '@/services/api/types';
 import type { RootStackParamList } from '@/shared/navigation/routes';
 import { parseDate } from '@/shared/utils';
 
 import {
-  getOverdueDayCount,
+  createOverduePredicate,
   isJobAwaitingWork,
   isJobOpen,
   isJobUnassigned,
@@ -20,18 +23,22 @@ export type JobFilter = Extract<JobListParams, { filter: string }>['filter'];
 /** Weeks run from Monday to Sunday in every locale. */
 function filterJobsByWeek(jobs: readonly Job[], now: Date): Job[] {
   const start = startOfISOWeek(now);
-  const end = addWeeks(start, 1);
+  const startMs = start.getTime();
+  const endMs = addWeeks(start, 1).getTime();
   return jobs.filter(job => {
     const value = job.agreedTime ?? (job.season && job.deadline);
-    const date = value && parseDate(value);
-    return date && date >= start && date < end;
+    const timeMs = value && parseDate(value).getTime();
+    return timeMs && timeMs >= startMs && timeMs < endMs;
   });
 }
 
-function filterJobsByDay(jobs: readonly Job[], day: Date): Job[] {
-  return jobs.filter(
-    job => job.agreedTime && isSameDay(parseDate(job.agreedTime), day),
-  );
+export function filterJobsByDay(jobs: readonly Job[], day: Date): Job[] {
+  const startMs = startOfDay(day).getTime();
+  const endMs = startOfDay(addDays(day, 1)).getTime();
+  return jobs.filter(({ agreedTime }) => {
+    const timeMs = agreedTime && Date.parse(agreedTime);
+    return timeMs && timeMs >= startMs && timeMs < endMs;
+  });
 }
 
 /** Uses the device's time zone. */
@@ -52,13 +59,20 @@ export function filterJobsByPeriod(
   }
 }
 
-const FILTER_PREDICATES: Record<JobFilter, (job: Job, now: Date) => boolean> = {
-  open: isJobOpen,
-  overdue: (job, now) => getOverdueDayCount(job, now) > 0,
-  noTime: job => isJobAwaitingWork(job) && job.agreedTime === null,
-  unassigned: isJobUnassigned,
-  conflict: job => job.conflict === true,
-};
+function createPredicate(filter: JobFilter, now: Date): (job: Job) => boolean {
+  switch (filter) {
+    case 'open':
+      return isJobOpen;
+    case 'overdue':
+      return createOverduePredicate(now);
+    case 'noTime':
+      return job => job.agreedTime === null && isJobAwaitingWork(job);
+    case 'unassigned':
+      return isJobUnassigned;
+    case 'conflict':
+      return job => job.conflict === true;
+  }
+}
 
 export function filterJobs(
   jobs: readonly Job[],
@@ -66,7 +80,7 @@ export function filterJobs(
   now: Date,
 ): Job[] {
   if ('filter' in params) {
-    return jobs.filter(job => FILTER_PREDICATES[params.filter](job, now));
+    return jobs.filter(createPredicate(params.filter, now));
   }
   return jobs
     .filter(isJobOpen)

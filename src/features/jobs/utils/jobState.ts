@@ -1,7 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ActSummary, Building, Job } from '@/services/api/types';
-import { parseDate } from '@/shared/utils';
+import { parseDate, toDateString } from '@/shared/utils';
 
 export function isJobOpen(job: Job): boolean {
   return job.status !== 'approved' && job.status !== 'cancelled';
@@ -14,6 +15,16 @@ export function isJobAwaitingWork(job: Job): boolean {
 
 export function isJobUnassigned(job: Job): boolean {
   return isJobAwaitingWork(job) && job.assigneeId === null;
+}
+
+/** The predicate parses no deadline and does no calendar arithmetic, because it runs for every cached job. */
+export function createOverduePredicate(now: Date): (job: Job) => boolean {
+  const dayStartMs = startOfDay(now).getTime();
+  const today = toDateString(now);
+  return job =>
+    isJobAwaitingWork(job) &&
+    ((job.deadline !== null && job.deadline < today) ||
+      (job.agreedTime !== null && Date.parse(job.agreedTime) < dayStartMs));
 }
 
 /** Counts calendar days since the agreed time or the deadline, whichever is earlier. */

@@ -4,7 +4,7 @@ import { toDateString } from '@/shared/utils';
 
 import { getDaySection, type JobSection } from './jobSections';
 import {
-  getOverdueDayCount,
+  createOverduePredicate,
   isJobAwaitingWork,
   isJobOpen,
   sortJobs,
@@ -55,11 +55,14 @@ export function getMyJobSection(
   visit: JobVisit | undefined,
   now: Date,
 ): JobSection {
-  if (!isVisitClosed(visit) && getOverdueDayCount(job, now) > 0) {
+  if (!isVisitClosed(visit) && createOverduePredicate(now)(job)) {
     return { kind: 'overdue' };
   }
   const section = getDaySection(job);
-  const isPastDay = section.kind === 'day' && section.date < toDateString(now);
   const isWorkDone = job.status === 'submitted' || isVisitClosed(visit);
-  return isPastDay && isWorkDone ? { kind: 'submitted' } : section;
+  return isWorkDone &&
+    section.kind === 'day' &&
+    section.date < toDateString(now)
+    ? { kind: 'submitted' }
+    : section;
 }

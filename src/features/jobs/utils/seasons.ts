@@ -1,4 +1,4 @@
-import { lastDayOfMonth } from 'date-fns';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import type { Job } from '@/services/api/types';
 import { parseDate, toDateString, toZonedTime } from '@/shared/utils';

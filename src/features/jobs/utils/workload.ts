@@ -1,7 +1,6 @@
-import { isSameDay } from 'date-fns';
-
 import type { Job } from '@/services/api/types';
-import { parseDate } from '@/shared/utils';
+
+import { filterJobsByDay } from './jobFilters';
 
 /** Counts each assignee's jobs whose agreed time is on `day`, except cancelled ones. */
 export function countJobsByAssignee(
@@ -9,13 +8,8 @@ export function countJobsByAssignee(
   day: Date,
 ): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { assigneeId, agreedTime, status } of jobs) {
-    if (
-      assigneeId &&
-      agreedTime &&
-      status !== 'cancelled' &&
-      isSameDay(parseDate(agreedTime), day)
-    ) {
+  for (const { assigneeId, status } of filterJobsByDay(jobs, day)) {
+    if (assigneeId && status !== 'cancelled') {
       counts.set(assigneeId, (counts.get(assigneeId) ?? 0) + 1);
     }
   }

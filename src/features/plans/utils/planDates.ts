@@ -1,4 +1,6 @@
-import { addMonths, addWeeks, addYears } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
 
 import type { Plan } from '@/services/api/types';
 import { parseDate, toDateString } from '@/shared/utils';

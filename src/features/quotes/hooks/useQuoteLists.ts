@@ -9,6 +9,13 @@ export function useQuoteLists(): QuoteLists {
   return useMemo(() => groupQuotes(jobs), [jobs]);
 }
 
+/** A job has at most one pending quote. */
 export function useWaitingQuoteCount(): number {
-  return useQuoteLists().waiting.length;
+  const jobs = useVisibleJobs();
+  return useMemo(
+    () =>
+      jobs.filter(job => job.quotes.some(quote => quote.status === 'pending'))
+        .length,
+    [jobs],
+  );
 }

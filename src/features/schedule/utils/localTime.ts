@@ -1,6 +1,8 @@
 // The schedule follows the company's clock, wherever the phone is. Dates are
 // `yyyy-MM-dd` and times `HH:mm`, so that both compare as strings.
-import { addDays, eachDayOfInterval, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { parseDate, toDateString } from '@/shared/utils';
 

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { max as findLatestDate } from 'date-fns';
+import { max as findLatestDate } from 'date-fns/max';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { DateTimePickerProps } from '../types';

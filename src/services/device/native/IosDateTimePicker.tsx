@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { max as findLatestDate } from 'date-fns';
+import { max as findLatestDate } from 'date-fns/max';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
