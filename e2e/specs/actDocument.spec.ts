@@ -1,12 +1,14 @@
 // The preview rasterizes the act, so this prints its HTML as Android's WebView does.
 import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFile } from '../support/phone';
 import {
   addMaterial,
   addPhotos,
   addVisitJob,
+  completeChecklist,
   getButton,
   getField,
   getResult,
@@ -113,4 +115,38 @@ test('a long act prints with intact text, repeated headers and an unsplit signat
       'I confirm the work above was done. Anna Berg, for the client Signed',
     ),
   );
+});
+
+test("a French company's act is French on an English phone", async ({
+  company,
+  openApp,
+}) => {
+  const { api } = company.admin;
+  await readData(api.PATCH('/company', { body: { language: 'fr' } }));
+  const { technician } = await addVisitJob(company);
+  const page = await openApp(technician);
+  await openJob(page);
+  await getButton(page, 'Start visit').click();
+  await completeChecklist(page);
+  await getButton(page, 'Continue').click();
+  await addMaterial(page, 'Joint DN32', '2');
+  await getButton(page, 'Continue').click();
+  await signAct(page);
+
+  const html = await generateActHtml(page);
+
+  const frenchDate = new Date().toLocaleDateString('fr-FR', {
+    dateStyle: 'long',
+  });
+  for (const text of [
+    'lang="fr"',
+    'Rapport d’intervention',
+    'Défaut',
+    '4266,9 m³',
+    '2 pce',
+    frenchDate,
+    'Anna Berg, pour le client',
+  ]) {
+    expect(html).toContain(text);
+  }
 });

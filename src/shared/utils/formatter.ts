@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 
 import { type DateInput, parseDate } from './dates';
 import { trimFractionZeros } from './decimal';
+import { capitalizeFirstLetter } from './text';
 
 export interface FormatterOptions {
   locale: string;
@@ -98,6 +99,10 @@ export function createFormatter({
     });
   }
 
+  function formatDateHeading(value: DateInput): string {
+    return capitalizeFirstLetter(formatLongDate(value));
+  }
+
   /** `Today`, `Tomorrow`, `Yesterday` or `10 Mar` */
   function formatDay(value: DateInput): string {
     const relativeDay = RELATIVE_DAYS.get(
@@ -169,6 +174,7 @@ export function createFormatter({
     formatDate,
     formatShortDate,
     formatLongDate,
+    formatDateHeading,
     formatDay,
     formatTime,
     formatDateTime,

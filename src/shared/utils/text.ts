@@ -13,3 +13,8 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** For a date as a heading: Spanish and French write its names in lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -49,7 +49,7 @@ export function JobsScreen() {
       }}
       counts={[
         {
-          label: t('jobs.periods.today'),
+          label: t('common.time.today'),
           count: counts.today,
           onPress: () => setPeriod({ kind: 'today' }),
         },

@@ -9,20 +9,20 @@ import { useMyJobs } from '../hooks/useMyJobs';
 
 export function MyJobsScreen() {
   const { t } = useTranslation();
-  const { formatLongDate } = useFormat();
+  const { formatDateHeading } = useFormat();
   const { today, items, counts, query, setQuery, isSearching, toggleSearch } =
     useMyJobs();
   return (
     <TabScreen
       title={t('workspace.tabs.MyJobsTab')}
-      subtitle={formatLongDate(today)}
+      subtitle={formatDateHeading(today)}
       action={{
         icon: isSearching ? 'close' : 'magnify',
         label: t(isSearching ? 'jobs.closeSearch' : 'jobs.search'),
         onPress: toggleSearch,
       }}
       counts={[
-        { label: t('jobs.periods.today'), count: counts.today },
+        { label: t('common.time.today'), count: counts.today },
         { label: t('jobs.counts.overdue'), count: counts.overdue },
         { label: t('jobs.periods.thisWeek'), count: counts.thisWeek },
       ]}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkTotals } from '@/services/api/endpoints/reports.api';
 import { useFormat } from '@/shared/hooks';
+import { capitalizeFirstLetter } from '@/shared/utils';
 
 import { getOnTimePercent, toHours, toMegabytes } from '../utils/figures';
 
@@ -10,7 +11,9 @@ export function useReportFormat() {
   const { formatDateWith, formatDecimal } = useFormat();
   return {
     formatMonth: (month: string) =>
-      formatDateWith(month, { month: 'long', year: 'numeric' }),
+      capitalizeFirstLetter(
+        formatDateWith(month, { month: 'long', year: 'numeric' }),
+      ),
     formatHours: (seconds: number) => formatDecimal(toHours(seconds)),
     formatSize: (byteCount: number) =>
       t('reports.exports.megabytes', {

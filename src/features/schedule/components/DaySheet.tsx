@@ -64,7 +64,7 @@ export function DaySheet({ screen }: { screen: ScheduleScreenState }) {
       isOpen={daySheet.isOpen}
       onClose={handleClose}
       title={getUserName(userId)}
-      subtitle={format.formatLongDate(date)}
+      subtitle={format.formatDateHeading(date)}
     >
       <View>
         {holiday && (

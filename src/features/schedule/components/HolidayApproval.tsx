@@ -54,7 +54,7 @@ export function HolidayApproval(props: ApprovalProps) {
               <ListRow
                 key={shift.id}
                 {...getShiftAppearance(shift)}
-                title={format.formatLongDate(shift.date)}
+                title={format.formatDateHeading(shift.date)}
                 subtitle={formatHours(format, shift)}
               />
             ))}

@@ -19,7 +19,7 @@ import { HoursFields } from './HoursFields';
 export function ShiftApproval(props: ApprovalProps) {
   const { request, schedule } = props;
   const { t } = useTranslation();
-  const { formatLongDate } = useFormat();
+  const { formatDateHeading } = useFormat();
   const { approveRequest, error } = useApproval(props);
   const form = useForm({
     defaultValues: toHourValues(suggestHours(schedule, request.from)),
@@ -41,7 +41,7 @@ export function ShiftApproval(props: ApprovalProps) {
             {skippedDays.map(({ date, reason }) => (
               <ListRow
                 key={date}
-                title={formatLongDate(date)}
+                title={formatDateHeading(date)}
                 subtitle={t(`schedule.skipReasons.${reason}`)}
               />
             ))}
