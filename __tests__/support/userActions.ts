@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
 import { openMoreTab } from './renderInWorkspace';
@@ -28,4 +28,12 @@ export async function captureRequestBody(api, route: string, name: string) {
     expect(api.getRequests(route)).toHaveLength(previousCount + 1),
   );
   return api.getRequests(route).at(-1).body;
+}
+
+/** Drops and restores the connection, which starts a sync and the outbox. */
+export function reconnect(device) {
+  return act(async () => {
+    device.connectivity.setConnected(false);
+    device.connectivity.setConnected(true);
+  });
 }

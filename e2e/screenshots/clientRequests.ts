@@ -1,5 +1,5 @@
+import { getButton } from '../support/locators';
 import { getDemoAccount, test } from '../support/screenshotFixtures';
-import { getButton } from '../support/visit';
 
 test('Client requests', async ({ openApp, capture }) => {
   const page = await openApp(getDemoAccount('propertyManager'));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getButton, getField } from '../support/locators';
 import { goOffline } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
-import { getButton, getField } from '../support/visit';
 
 async function openBuilding(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Objects' }).click();

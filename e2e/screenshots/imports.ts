@@ -3,9 +3,9 @@ import {
   LITHUANIAN_FILE,
   openImport,
 } from '../support/imports';
+import { getButton } from '../support/locators';
 import { goOffline } from '../support/phone';
 import { expect, test } from '../support/screenshotFixtures';
-import { getButton } from '../support/visit';
 
 const FILE = `Name;Address;Notes;Kind;Label;Serial;Floors
 Oak Court;9 Station Street;Key at reception;Water meter;Main meter;007123;4

@@ -1,8 +1,9 @@
 // The main screens in each translation, where longer texts may clip.
 import type { Page } from '@playwright/test';
 import { pickLanguage } from '../support/language';
+import { getButton } from '../support/locators';
 import { getDemoAccount, test } from '../support/screenshotFixtures';
-import { addVisitJob, getButton, openJob, openStep } from '../support/visit';
+import { addVisitJob, openJob, openStep } from '../support/visit';
 
 async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).last().click();

@@ -1,7 +1,7 @@
+import { getButton } from '../support/locators';
 import { goOffline } from '../support/phone';
 import { addQuotedJob } from '../support/quotes';
 import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
-import { getButton } from '../support/visit';
 
 test('Quotes', async ({ openApp, capture }) => {
   const page = await openApp(getDemoAccount('propertyManager'));

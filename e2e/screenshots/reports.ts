@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/locators';
 import { goOffline } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
-import { getButton } from '../support/visit';
 
 async function openReports(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();

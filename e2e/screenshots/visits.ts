@@ -1,3 +1,4 @@
+import { getButton, getField } from '../support/locators';
 import { createPhotoFile, drawSignature, goOffline } from '../support/phone';
 import { expect, test } from '../support/screenshotFixtures';
 import {
@@ -5,8 +6,6 @@ import {
   addPhotos,
   addVisitJob,
   completeChecklist,
-  getButton,
-  getField,
   getResult,
   openJob,
   openStep,

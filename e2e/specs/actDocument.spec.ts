@@ -3,14 +3,13 @@ import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { createPhotoFile } from '../support/phone';
 import {
   addMaterial,
   addPhotos,
   addVisitJob,
   completeChecklist,
-  getButton,
-  getField,
   getResult,
   openJob,
   signAct,

@@ -1,14 +1,14 @@
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/locators';
 import {
   chooseFiles,
   createPhotoFile,
   goOffline,
   goOnline,
 } from '../support/phone';
-import { addClientBuilding, getVisibleText } from '../support/quotes';
+import { addClientBuilding } from '../support/quotes';
 import { submitVisit } from '../support/submitVisit';
-import { getButton } from '../support/visit';
 
 const TITLE = 'No hot water';
 

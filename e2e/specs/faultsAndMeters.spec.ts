@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Page } from '@playwright/test';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getVisibleText } from '../support/locators';
 import {
   chooseFiles,
   createPhotoFile,
@@ -14,10 +15,7 @@ import type { TestCompany } from '../support/TestCompany';
 import {
   addVisitJob,
   completeChecklist,
-  getButton,
-  getField,
   getResult,
-  getVisibleText,
   openJob,
   openStep,
   signAct,

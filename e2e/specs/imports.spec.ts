@@ -4,7 +4,7 @@ import {
   LITHUANIAN_FILE,
   openImport,
 } from '../support/imports';
-import { getButton } from '../support/visit';
+import { getButton } from '../support/locators';
 
 const FILE = `Our buildings
 

@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 import { setHours, startOfToday } from 'date-fns';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { pickDateTime, restartApp } from '../support/phone';
 import { createUniqueEmail } from '../support/TestCompany';
 
 function getNoonToday(): Date {
   return setHours(startOfToday(), 12);
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function chooseOption(page: Page, field: string, option: string) {

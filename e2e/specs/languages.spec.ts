@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { pickLanguage } from '../support/language';
+import { getButton } from '../support/locators';
 import { restartApp } from '../support/phone';
-import { getButton } from '../support/visit';
 
 test('the language follows the phone until one is picked on Sign-in', async ({
   openApp,

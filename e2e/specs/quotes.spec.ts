@@ -3,9 +3,9 @@ import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import { readData } from '../support/api';
 import { expect, test } from '../support/clockFixtures';
+import { getButton, getVisibleText } from '../support/locators';
 import { goOffline, goOnline, pickDateTime } from '../support/phone';
-import { addQuotedJob, getVisibleText } from '../support/quotes';
-import { getButton } from '../support/visit';
+import { addQuotedJob } from '../support/quotes';
 
 test('acceptance 4: approving for summer on 10 March sets the deadline to 31 August', async ({
   company,

@@ -3,8 +3,8 @@ import type { Locator } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { submitVisit } from '../support/submitVisit';
-import { getButton } from '../support/visit';
 
 const BUILDING_NAME = 'Łódź, Тепловой узел №2';
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getVisibleText } from '../support/locators';
 import {
   createPhotoFile,
   goOffline,
@@ -13,10 +14,7 @@ import {
   addPhotos,
   addVisitJob,
   completeChecklist,
-  getButton,
-  getField,
   getResult,
-  getVisibleText,
   JOB_TITLE,
   openJob,
   openStep,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import { chooseFiles } from './phone';
-import { getButton } from './visit';
 
 // Bytes in windows-1257, written as the Latin-1 characters of the same value
 export const LITHUANIAN_FILE = Buffer.from(

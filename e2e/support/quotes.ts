@@ -1,4 +1,3 @@
-import type { Locator, Page } from '@playwright/test';
 import { readData } from './api';
 import type { TestCompany } from './TestCompany';
 
@@ -24,8 +23,4 @@ export async function addQuotedJob(company: TestCompany) {
   };
   const quote = await readData(company.admin.api.POST('/quotes', { body }));
   return { client, technician, job, quote };
-}
-
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }

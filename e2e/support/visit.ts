@@ -2,6 +2,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Schemas } from '@/services/api/types';
 import { readData } from './api';
+import { getButton, getField } from './locators';
 import { chooseFiles, drawSignature, type ChosenFile } from './phone';
 import type { TestCompany } from './TestCompany';
 
@@ -48,18 +49,6 @@ export async function addVisitJob(
     agreedTime: new Date().toISOString(),
   });
   return { technician, job };
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export function getResult(page: Page, item: string, result: string): Locator {

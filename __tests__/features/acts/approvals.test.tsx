@@ -8,6 +8,7 @@ import {
 } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const DECISION_ROUTE = 'POST /acts/*/decision';
 const manager = buildUser({ role: 'manager', fullName: 'Nora Pärn' });
@@ -30,10 +31,6 @@ function buildVisit(act) {
       clientRemarks: '',
     },
   };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openApprovals(acts) {

@@ -3,12 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTokens } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const EMAIL = 'marta@example.com';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Types the email on Sign-in, and presses the button `name`. */
 async function openFromSignIn(name: string) {

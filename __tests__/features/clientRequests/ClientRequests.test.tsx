@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
-import { building, manager, pressButton, renderJobs } from '../jobs/support';
+import { pressButton } from '../../support/userActions';
+import { building, manager, renderJobs } from '../jobs/support';
 import { client, openJobDetail } from '../quotes/support';
 
 const ROUTE = 'POST /client-requests';

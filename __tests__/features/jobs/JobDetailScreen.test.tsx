@@ -9,11 +9,11 @@ import {
 } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import {
   building,
   buildTodayJob,
   manager,
-  pressButton,
   renderJobs,
   technician,
 } from './support';

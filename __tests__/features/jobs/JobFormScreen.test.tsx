@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBuilding } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
+import { pressButton } from '../../support/userActions';
 import {
   building,
   buildTodayJob,
   chooseOption,
   manager,
-  pressButton,
   renderJobs,
 } from './support';
 

@@ -4,13 +4,12 @@ import { searchCachedJobs } from '@/features/jobs/utils/jobSearch';
 import errors from '@/i18n/locales/en/errors.json';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { fillField } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 import {
   buildTodayJob,
   chooseOption,
   getNoon,
   manager,
-  pressButton,
   renderJobs,
   technician,
 } from './support';

@@ -4,12 +4,12 @@ import { AppState } from 'react-native';
 import { buildUser } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import {
   buildTodayJob,
   chooseOption,
   getNoon,
   manager,
-  pressButton,
   renderJobs,
   technician,
 } from './support';

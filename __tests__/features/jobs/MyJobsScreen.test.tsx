@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, reconnect } from '../../support/userActions';
 import {
   building,
   buildTodayJob,
   getNoon,
-  pressButton,
   renderJobs,
   technician,
 } from './support';
@@ -61,8 +61,7 @@ it('keeps a started visit reachable after its job is reassigned', async () => {
   await pressButton('Back');
 
   api.records.jobs = [];
-  await act(async () => device.connectivity.setConnected(false));
-  await act(async () => device.connectivity.setConnected(true));
+  await reconnect(device);
   await screen.findByText(/no longer assigned to you/);
   await pressButton('Back');
 

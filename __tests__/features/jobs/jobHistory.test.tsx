@@ -3,14 +3,8 @@ import { screen } from '@testing-library/react-native';
 import errors from '@/i18n/locales/en/errors.json';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { fillField } from '../../support/userActions';
-import {
-  buildTodayJob,
-  manager,
-  pressButton,
-  renderJobs,
-  technician,
-} from './support';
+import { fillField, pressButton } from '../../support/userActions';
+import { buildTodayJob, manager, renderJobs, technician } from './support';
 
 const job = buildTodayJob({ title: 'Pump check' });
 

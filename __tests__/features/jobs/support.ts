@@ -30,10 +30,6 @@ export function renderJobs(user, jobs, records = {}) {
   });
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function chooseOption(name: RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import { manager, pressButton } from '../jobs/support';
+import { pressButton } from '../../support/userActions';
+import { manager } from '../jobs/support';
 import { buildQuotedJob, openJobDetail } from './support';
 
 const draftJob = buildQuotedJob({}, { status: 'draft', quotes: [] });

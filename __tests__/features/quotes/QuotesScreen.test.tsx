@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
-import {
-  building,
-  chooseOption,
-  pressButton,
-  renderJobs,
-} from '../jobs/support';
+import { pressButton, reconnect } from '../../support/userActions';
+import { building, chooseOption, renderJobs } from '../jobs/support';
 import { buildQuotedJob, client } from './support';
 
 const DECISION_ROUTE = 'POST /quotes/*/decision';
@@ -57,8 +53,7 @@ it('does not approve a price that arrives while the sheet is open', async () => 
   api.records.jobs = [
     { ...job, quotes: [{ ...job.quotes[0], amount: '9000', version: 2 }] },
   ];
-  await act(async () => device.connectivity.setConnected(false));
-  await act(async () => device.connectivity.setConnected(true));
+  await reconnect(device);
   await screen.findByText('€9,000.00', { includeHiddenElements: true });
 
   await approveForSummer();

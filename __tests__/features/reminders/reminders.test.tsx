@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { buildBuilding, buildJob, buildUser } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { reconnect } from '../../support/userActions';
 
 const user = buildUser();
 const building = buildBuilding();
@@ -20,13 +21,6 @@ async function renderWithReminder(prepare = undefined) {
   });
   await waitFor(() => expect(app.device.push.reminders.size).toBe(1));
   return app;
-}
-
-async function reconnect(device) {
-  await act(async () => {
-    device.connectivity.setConnected(false);
-    device.connectivity.setConnected(true);
-  });
 }
 
 it('schedules a reminder that names the job and links to it', async () => {

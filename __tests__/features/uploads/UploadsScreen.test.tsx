@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildBuilding, buildJob, buildUser } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const user = buildUser();
 
@@ -81,10 +82,6 @@ async function openUploads({ item = null, draft = null } = {}) {
   });
   await screen.findByRole('button', { name: 'Send now' });
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 it('shows the last sync when there is nothing to send', async () => {

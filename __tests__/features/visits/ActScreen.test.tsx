@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
+import { pressButton } from '../../support/userActions';
 import { buildSignedDraft } from './fixtures';
-import { getResult, openAct, pressButton } from './support';
+import { getResult, openAct } from './support';
 
 it('highlights a missing reading instead of closing', async () => {
   await openAct(buildSignedDraft({ signature: null }, { readingText: '' }));

@@ -2,21 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as resultButtons from '@/features/visits/components/ResultButtons';
 
+import { fillField, pressButton } from '../../support/userActions';
 import { buildSignedDraft } from './fixtures';
-import {
-  getResult,
-  getStoredDrafts,
-  openChecklist,
-  pressButton,
-  typeText,
-} from './support';
+import { getResult, getStoredDrafts, openChecklist } from './support';
 
 it('stores a comment and a reading typed just before Back', async () => {
   const { device } = await openChecklist();
 
   fireEvent.press(getResult('Meter reading', 'Fault'));
-  await typeText('Comment: Meter reading', 'Stuck');
-  await typeText('Reading: Meter reading', '12,');
+  await fillField('Comment: Meter reading', 'Stuck');
+  await fillField('Reading: Meter reading', '12,');
   await pressButton('Back');
 
   await waitFor(() =>
@@ -50,7 +45,7 @@ it('shows the last reading', async () => {
 it('refuses a negative reading at its field', async () => {
   await openChecklist();
 
-  await typeText('Reading: Meter reading', '-1');
+  await fillField('Reading: Meter reading', '-1');
 
   expect(await screen.findByText(/can't be negative/)).toBeOnTheScreen();
 });
@@ -114,7 +109,7 @@ it('discards a visit after a confirmation', async () => {
 
 it('withdraws the warning of a lower reading for a new meter', async () => {
   await openChecklist();
-  await typeText('Reading: Meter reading', '3');
+  await fillField('Reading: Meter reading', '3');
   await screen.findByText('Lower than the last reading, 4182.6 m³.');
 
   fireEvent.press(screen.getByRole('switch', { name: 'This is a new meter' }));

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeApi';
+import { fillField, pressButton } from '../../support/userActions';
 import { buildRejectedVisit } from './fixtures';
-import { getStoredDrafts, openJob, pressButton, typeText } from './support';
+import { getStoredDrafts, openJob } from './support';
 
 it('creates one draft and one Start for two taps', async () => {
   const { api, device } = await openJob();
@@ -70,8 +71,8 @@ describe('Add material on a scheduled job', () => {
     fireEvent.press(
       screen.getAllByRole('button', { name: 'Start visit' }).pop(),
     );
-    await typeText('Material', 'Glycol');
-    await typeText('Quantity', quantity);
+    await fillField('Material', 'Glycol');
+    await fillField('Quantity', quantity);
     await pressButton('Save');
     return app;
   }

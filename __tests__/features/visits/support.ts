@@ -1,11 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import { building, job, technician, template } from './fixtures';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export function openStep(name: string) {
   fireEvent.press(screen.getByRole('tab', { name }));
@@ -13,10 +10,6 @@ export function openStep(name: string) {
 
 export function getResult(item: string, name: string) {
   return within(screen.getByLabelText(item)).getByRole('radio', { name });
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function getStoredDrafts(device) {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
@@ -6,6 +6,7 @@ import {
   fillField,
   openFromMoreTab,
   pressButton,
+  reconnect,
 } from '../../support/userActions';
 
 async function createDepartmentOffline() {
@@ -22,14 +23,6 @@ async function createDepartmentOffline() {
   return app;
 }
 
-function reconnect({ api, device }) {
-  api.isOffline = false;
-  return act(async () => {
-    device.connectivity.setConnected(false);
-    device.connectivity.setConnected(true);
-  });
-}
-
 it('lists a record that was created offline as queued', async () => {
   await createDepartmentOffline();
 
@@ -44,7 +37,8 @@ it('replaces the queued row with the delivered record', async () => {
   app.api.records.departments = [department];
   app.api.setHandler('POST /departments', () => department);
 
-  await reconnect(app);
+  app.api.isOffline = false;
+  await reconnect(app.device);
 
   await waitFor(() =>
     expect(screen.queryByText('Queued')).not.toBeOnTheScreen(),
@@ -58,7 +52,8 @@ it('shows the reason in the row of a refused creation', async () => {
     createErrorResponse(403, 'forbidden'),
   );
 
-  await reconnect(app);
+  app.api.isOffline = false;
+  await reconnect(app.device);
 
   expect(
     await screen.findByText("Your role doesn't allow this."),
