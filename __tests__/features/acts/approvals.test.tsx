@@ -81,7 +81,7 @@ it('lists decided acts from the server', async () => {
   const { act } = buildVisit(buildActSummary({ status: 'approved' }));
   api.setHandler('GET /acts', () => ({ items: [act], nextCursor: null }));
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Decided' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Decided' }));
 
   expect(await screen.findByText('Old inspection')).toBeTruthy();
   expect(api.getRequests('GET /acts')[0].query).toEqual({ decided: 'true' });
@@ -148,7 +148,7 @@ it('offers no second decision while the first is queued', async () => {
 it('shows the work summary and the materials', async () => {
   await openReview();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Results' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Results' }));
 
   expect(await screen.findByText('Replaced the gasket')).toBeTruthy();
   expect(screen.getByText('Gasket DN32')).toBeTruthy();

@@ -43,5 +43,5 @@ export async function openBuilding(records = {}) {
 }
 
 export async function selectSegment(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

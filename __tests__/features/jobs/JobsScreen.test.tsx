@@ -33,7 +33,7 @@ it('lists the jobs of a picked date', async () => {
   const { device } = await renderJobs(manager, [todayJob, tomorrowJob]);
   device.datePicker.pickedDate = new Date(getNoon(1));
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Pick date' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Pick date' }));
   await pressButton('Confirm date');
 
   expect(await screen.findByText(tomorrowJob.title)).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { pressButton } from '../../support/userActions';
 import { building, job, technician, template } from './fixtures';
 
 export function openStep(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 export function getResult(item: string, name: string) {

@@ -56,3 +56,11 @@ it('closes once the user confirms the discard', async () => {
 
   await waitUntilSheetCloses();
 });
+
+it("closes on VoiceOver's escape gesture", async () => {
+  await openFormSheet();
+
+  fireEvent(screen.getByLabelText('Name'), 'accessibilityEscape');
+
+  await waitUntilSheetCloses();
+});

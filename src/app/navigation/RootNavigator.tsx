@@ -10,6 +10,7 @@ import {
   PasswordCodeScreen,
   SignInScreen,
 } from '@/features/auth';
+import { InterruptedVisitOpener } from '@/features/visits';
 import { ConfirmProvider } from '@/shared/components';
 import { useTheme } from '@/theme';
 
@@ -65,7 +66,12 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           )}
         </Stack.Navigator>
       </ConfirmProvider>
-      {isSignedIn && isReady && <IncomingLinkOpener />}
+      {isSignedIn && isReady && (
+        <>
+          <InterruptedVisitOpener />
+          <IncomingLinkOpener />
+        </>
+      )}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StatusBar, View } from 'react-native';
 
 import { NoticesProvider } from '@/features/notices';
 import { ReminderReconciler } from '@/features/reminders';
@@ -19,6 +19,7 @@ export function SessionRouter() {
     case 'loading':
       return (
         <View style={tw`flex-1 items-center justify-center bg-header`}>
+          <StatusBar barStyle="light-content" />
           <ActivityIndicator
             aria-label={t('common.loading')}
             color={colors.onHeader}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -26,9 +27,13 @@ export function RootProviders({
   apiUrl,
   children,
 }: RootProvidersProps) {
-  const { tw } = useTheme();
+  const { tw, scheme } = useTheme();
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+      {/* The default for a view with no header. A screen's own overrides it. */}
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceProvider device={device}>
           <LocaleProvider phoneLocale={device.locale} storage={device.storage}>

@@ -1,4 +1,5 @@
 export { AnswerGroups } from './components/AnswerGroups';
+export { InterruptedVisitOpener } from './components/InterruptedVisitOpener';
 export { JobVisitFooter } from './components/JobVisitFooter';
 export { JobVisitSections } from './components/JobVisitSections';
 export { MaterialList } from './components/MaterialList';

@@ -54,6 +54,8 @@ export interface VisitDraft {
   signature: { png: string; signedAt: string } | null;
   /** The PDF that carries `signature`. */
   pdfRemoteKey: string | null;
+  /** Set while the camera or the gallery is open. A null index means the whole visit. */
+  pendingPhoto?: { answerIndex: number | null };
 }
 
 export function getDraftMediaKeys(draft: VisitDraft): string[] {

@@ -53,6 +53,7 @@ export function ClientRequestFormScreen({
         label={t('clientRequests.form.title')}
         placeholder={t('clientRequests.form.titlePlaceholder')}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}
       />
       <TextField

@@ -10,7 +10,10 @@ import type { AddPhotosOptions } from '../hooks/useAddPhotos';
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoTile } from './PhotoTile';
 
-interface PhotoGridProps {
+interface PhotoGridProps extends Pick<
+  AddPhotosOptions,
+  'onPickerOpen' | 'onPickerClose'
+> {
   remoteKeys: string[];
   /** Defaults to a visit's limit. */
   maxCount?: number;
@@ -25,6 +28,7 @@ export function PhotoGrid({
   maxCount = limits.maxVisitPhotos,
   onAdd,
   onRemove,
+  ...pickerCallbacks
 }: PhotoGridProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
@@ -65,6 +69,7 @@ export function PhotoGrid({
           currentCount={remoteKeys.length}
           maxCount={maxCount}
           onAdd={onAdd}
+          {...pickerCallbacks}
         />
       )}
     </View>

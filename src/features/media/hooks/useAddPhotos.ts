@@ -12,6 +12,9 @@ export interface AddPhotosOptions {
   maxCount: number;
   /** Receives files that are already in the media store. A rejection is shown. */
   onAdd(remoteKeys: string[]): unknown;
+  /** The picker opens once this resolves. A rejection is shown instead. */
+  onPickerOpen?(): Promise<void>;
+  onPickerClose?(): void;
 }
 
 export interface PhotoProblem {
@@ -24,6 +27,8 @@ export function useAddPhotos({
   currentCount,
   maxCount,
   onAdd,
+  onPickerOpen,
+  onPickerClose,
 }: AddPhotosOptions) {
   const { t } = useTranslation();
   const { images } = useDevice();
@@ -64,6 +69,7 @@ export function useAddPhotos({
     setProblem(null);
     setIsBusy(true);
     try {
+      await onPickerOpen?.();
       const result = await images.pickPhotos(source, remainingCount);
       if (result.status === 'picked') {
         await storePhotos(result.files);
@@ -79,6 +85,7 @@ export function useAddPhotos({
     } catch (error) {
       reportFailure(error);
     } finally {
+      onPickerClose?.();
       setIsBusy(false);
     }
   }

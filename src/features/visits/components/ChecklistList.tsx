@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useWorkspace } from '@/services/workspace/hooks';
-import { EmptyState, InlineMessage } from '@/shared/components';
+import { EmptyState, FormScrollView, InlineMessage } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
@@ -71,7 +71,7 @@ export const ChecklistList = memo(function ChecklistListContent({
         />
       }
       contentContainerStyle={tw`grow px-4 pb-6`}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={FormScrollView}
     />
   );
 });

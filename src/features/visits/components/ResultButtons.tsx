@@ -27,6 +27,8 @@ export function ResultButtons({ label, value, onChange }: ResultButtonsProps) {
             key={result}
             role="radio"
             aria-label={t(`visits.results.${result}`)}
+            // Neither phone reads the group's label with its buttons.
+            accessibilityHint={label}
             aria-checked={isChecked}
             onPress={() => !isChecked && onChange(result)}
             style={tw.style(

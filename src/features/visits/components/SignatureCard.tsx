@@ -16,6 +16,8 @@ export function SignatureCard({ png, ...cardProps }: SignatureCardProps) {
   return (
     <Card
       {...cardProps}
+      accessible
+      role={cardProps.onPress ? 'button' : 'img'}
       aria-label={t(png ? 'visits.act.signature' : 'visits.act.tapToSign')}
       style={tw`gap-2`}
     >

@@ -60,10 +60,12 @@ export function VisitSteps({ visitId, currentStep }: VisitStepsProps) {
             step === 'VisitAttachments' ? 'flex-5' : 'flex-3',
           )}
         >
-          <ProgressBar
-            label={t(`visits.steps.${step}`)}
-            progress={getProgress(step)}
-          />
+          <View aria-hidden>
+            <ProgressBar
+              label={t(`visits.steps.${step}`)}
+              progress={getProgress(step)}
+            />
+          </View>
           <Text
             variant="caption"
             color={step === currentStep ? 'foreground' : 'muted'}

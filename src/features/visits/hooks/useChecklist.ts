@@ -9,10 +9,12 @@ import { countCompleteAnswers } from '../utils/checklist';
 import { addAnswerPhotos } from '../utils/draftChanges';
 import { useDraftValue } from './useDraft';
 import { useEditDraft } from './useEditDraft';
+import { usePendingPhoto } from './usePendingPhoto';
 
 export function useChecklist(visitId: string, highlightsIncomplete: boolean) {
   const { t } = useTranslation();
   const editDraft = useEditDraft(visitId);
+  const { storePendingPhoto, clearPendingPhoto } = usePendingPhoto(visitId);
   const photoMenu = useDisclosure();
   const { open: openPhotoMenu } = photoMenu;
   const photoAnswerIndex = useRef(0);
@@ -27,6 +29,8 @@ export function useChecklist(visitId: string, highlightsIncomplete: boolean) {
   const photos = useAddPhotos({
     currentCount: useDraftValue(visitId, draft => draft.photos.length) ?? 0,
     maxCount: limits.maxVisitPhotos,
+    onPickerOpen: () => storePendingPhoto(photoAnswerIndex.current),
+    onPickerClose: clearPendingPhoto,
     onAdd: remoteKeys =>
       editDraft(addAnswerPhotos(photoAnswerIndex.current, remoteKeys)),
   });

@@ -38,6 +38,8 @@ export function DecimalInput({
     <>
       <Input
         inputMode="decimal"
+        // The iOS number pad has no return key, and gets a toolbar for this one.
+        returnKeyType="done"
         autoCorrect={false}
         trailing={
           unit ? (

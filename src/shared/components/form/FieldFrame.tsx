@@ -28,11 +28,19 @@ interface FieldFrameProps extends FieldLabelProps {
 }
 
 export function FieldError({
+  label,
   message,
 }: {
+  /** Names the field in the announcement. */
+  label?: string;
   message: string | null | undefined;
 }) {
-  useAnnouncement(message);
+  const { t } = useTranslation();
+  useAnnouncement(
+    label && message
+      ? t('common.labelWithValue', { label, value: message })
+      : message,
+  );
   return message ? (
     <Text role="alert" variant="secondaryStrong" color="danger">
       {message}
@@ -59,7 +67,7 @@ export function FieldFrame({
         {isOptional && <Text variant="secondary">{t('common.optional')}</Text>}
       </View>
       {children}
-      <FieldError message={error} />
+      <FieldError label={label} message={error} />
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );

@@ -1,8 +1,16 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { typography, useTheme } from '@/theme';
 
+import { FocusedInputContext } from '../layout/FocusedInputContext';
 import { ControlBox } from './ControlBox';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -26,6 +34,7 @@ const styles = StyleSheet.create({
 });
 
 export function Input({
+  ref,
   label,
   hasError,
   isCompact = false,
@@ -37,6 +46,9 @@ export function Input({
 }: InputProps) {
   const { tw, colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const tracker = useContext(FocusedInputContext);
+  useImperativeHandle(ref, () => inputRef.current!, []);
   return (
     <ControlBox
       hasError={hasError}
@@ -45,18 +57,25 @@ export function Input({
     >
       {leading}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        // Most fields hold other people's data, which autofill would get wrong.
+        autoComplete="off"
         placeholderTextColor={colors.muted}
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         onFocus={event => {
           setIsFocused(true);
+          tracker?.track(inputRef.current);
           onFocus?.(event);
         }}
         onBlur={event => {
           setIsFocused(false);
+          tracker?.release(inputRef.current);
           onBlur?.(event);
         }}
+        // A multiline input grows as it fills.
+        onLayout={() => isFocused && tracker?.track(inputRef.current)}
         style={[
           styles.input,
           tw.style(

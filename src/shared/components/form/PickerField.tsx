@@ -40,7 +40,8 @@ export function PickerField<Values extends FieldValues>({
 
   const picker = (
     <Picker<string>
-      aria-label={frameProps.label}
+      // The native pickers do not read aria-label.
+      accessibilityLabel={frameProps.label}
       mode="dropdown"
       enabled={!isDisabled}
       selectedValue={selectedOption?.value ?? ''}

@@ -20,6 +20,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={tw`flex-row items-center gap-3 py-1`}

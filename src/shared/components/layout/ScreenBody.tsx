@@ -1,9 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
 import { Fab, type FabProps } from '../ui';
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenBodyProps {
   /** Stays above the scrolling content: segments, a search field. */
@@ -27,16 +28,15 @@ export function ScreenBody({
     <View style={tw`flex-1`}>
       {toolbar ? <View style={tw`gap-2 px-4 pt-3`}>{toolbar}</View> : null}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={tw.style(
             'grow gap-2.5 px-4 pt-3',
             fab ? 'pb-20' : 'pb-6',
           )}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={tw`flex-1`}>{children}</View>
       )}

@@ -6,16 +6,26 @@ import { useTheme } from '@/theme';
 
 interface ScreenFrameProps {
   hasDarkHeader: boolean;
+  /** The height at the bottom that the keyboard may cover. */
+  bottomInset?: number;
   children: ReactNode;
 }
 
 /** The root of a screen: its background, keyboard avoidance and status bar. */
-export function ScreenFrame({ hasDarkHeader, children }: ScreenFrameProps) {
+export function ScreenFrame({
+  hasDarkHeader,
+  bottomInset = 0,
+  children,
+}: ScreenFrameProps) {
   const { tw } = useTheme();
   const isFocused = useIsFocused();
   return (
     // Edge-to-edge Android does not resize the window, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={tw`flex-1 bg-background`}
+    >
       {isFocused && (
         <StatusBar
           barStyle={hasDarkHeader ? 'light-content' : 'dark-content'}

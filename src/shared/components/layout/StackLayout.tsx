@@ -37,7 +37,7 @@ export function StackLayout({
   const goBack = useGoBack();
   const hasActionBar = Boolean(footer || error);
   return (
-    <ScreenFrame hasDarkHeader={scheme === 'dark'}>
+    <ScreenFrame hasDarkHeader={scheme === 'dark'} bottomInset={insets.bottom}>
       <View
         style={[
           tw`border-b border-border bg-surface`,

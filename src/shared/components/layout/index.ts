@@ -1,4 +1,5 @@
 export * from './BrandHeader';
+export * from './FormScrollView';
 export * from './ScreenBody';
 export * from './ScreenFrame';
 export * from './StackLayout';

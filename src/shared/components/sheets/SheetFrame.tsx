@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, {
   type ActionSheetRef,
   ScrollView,
@@ -8,6 +8,7 @@ import ActionSheet, {
 
 import { useTheme } from '@/theme';
 
+import { FormScrollView } from '../layout/FormScrollView';
 import { Text, TextButton } from '../ui';
 import { type DismissGuard, DismissGuardContext } from './DismissGuardContext';
 
@@ -55,6 +56,8 @@ export function SheetFrame({
 
   useEffect(() => {
     if (isOpen) {
+      // A sheet that mounts under an open keyboard never learns its height.
+      Keyboard.dismiss();
       sheetRef.current?.show();
     } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
@@ -70,6 +73,13 @@ export function SheetFrame({
       }
     });
     return guard === undefined;
+  }
+
+  /** VoiceOver's two-finger scrub, the counterpart of Android's Back. */
+  function handleEscape(): void {
+    if (handleCloseRequest()) {
+      sheetRef.current?.hide();
+    }
   }
 
   const content = (
@@ -112,21 +122,29 @@ export function SheetFrame({
       indicatorStyle={tw`mt-2 h-1 w-10 bg-border`}
     >
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
+          ScrollComponent={ScrollView}
+          onAccessibilityEscape={handleEscape}
           style={tw`shrink`}
           contentContainerStyle={tw`gap-3 px-4 pb-4`}
         >
           {header}
           {content}
-        </ScrollView>
+        </FormScrollView>
       ) : (
-        <View style={tw`shrink gap-3 px-4 pb-4`}>
+        <View
+          onAccessibilityEscape={handleEscape}
+          style={tw`shrink gap-3 px-4 pb-4`}
+        >
           {header}
           {content}
         </View>
       )}
-      {footer ? <View style={tw`gap-2 px-4 pb-4`}>{footer}</View> : null}
+      {footer ? (
+        <View onAccessibilityEscape={handleEscape} style={tw`gap-2 px-4 pb-4`}>
+          {footer}
+        </View>
+      ) : null}
     </ActionSheet>
   );
 }

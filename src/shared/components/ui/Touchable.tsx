@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -12,11 +13,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role, a 48-point target and pressed feedback. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps) {
   const { tw } = useTheme();
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [
         tw`min-h-12 min-w-12`,
         style,
