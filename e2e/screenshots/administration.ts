@@ -1,64 +1,106 @@
-import type { Page } from '@playwright/test';
-import { readData } from '../support/api';
-import { test as base } from '../support/screenshotFixtures';
+import { refuseRequests } from '../support/forcedStates';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openFromMoreTab,
+  openTab,
+  pressButton,
+} from '../support/locators';
+import { goOffline } from '../support/phone';
+import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
+test('More and the profile', async ({ openApp, capture }) => {
+  const account = getDemoAccount('admin');
+  const page = await openApp(account);
+  await openTab(page, 'More');
+  await capture('more-admin');
+  await pressButton(page, 'Sign out');
+  await capture('more-sign-out');
+  await pressButton(page, 'Cancel');
 
-const test = base.extend<{ morePage: Page }>({
-  morePage: async ({ company, openApp }, provide) => {
-    const { id: departmentId } = await readData(
-      company.admin.api.POST('/departments', { body: { name: 'Heating' } }),
-    );
-    await company.addUser('technician', {
-      fullName: 'Marta Kask',
-      departmentId,
-    });
-    await company.addUser('propertyManager');
-    const page = await openApp(company.admin);
-    await page.getByRole('tab', { name: 'More' }).click();
-    await provide(page);
-  },
-});
-
-test('People and the account screens', async ({ morePage: page, capture }) => {
-  await clickButton(page, /^People/);
-  await capture('people');
-  await clickButton(page, 'New person');
-  await clickButton(page, 'Save');
-  await capture('person-new-errors');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Marta Kask');
-  await capture('person-edit');
-  await clickButton(page, 'Set a new password');
-  await capture('person-password');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Alice Admin');
+  await getVisibleText(page, account.email).click();
   await capture('profile');
-  await clickButton(page, 'Change password');
-  await capture('change-password');
+  await pressButton(page, /Change password/);
+  await goOffline(page);
+  await capture('change-password-offline');
 });
 
-test('Departments, settings and templates', async ({
-  morePage: page,
-  capture,
-}) => {
-  await clickButton(page, /^Departments/);
+test('People', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('admin'));
+  await openFromMoreTab(page, /^People/);
+  await capture('people');
+  await page.getByRole('searchbox').fill('Zelda');
+  await capture('people-no-results');
+
+  await page.getByRole('searchbox').fill('Marta');
+  await pressButton(page, /Marta Kask/);
+  await capture('person-edit');
+  await pressButton(page, /Set a new password/);
+  await capture('person-password');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Disable account');
+  await capture('person-disable');
+  await pressButton(page, 'Cancel');
+
+  await refuseRequests(page, '**/api/users/*', 409, {
+    code: 'email_taken',
+    fields: { email: 'taken' },
+  });
+  await getField(page, 'Email').fill(getDemoAccount('manager').email);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('This is already in use.')).toBeVisible();
+  await capture('person-refused');
+});
+
+test('Departments and company settings', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('admin'));
+  await openFromMoreTab(page, /^Departments/);
   await capture('departments');
-  await clickButton(page, 'Heating');
+  await pressButton(page, /\d+ people/);
   await capture('department-edit');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Company settings');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Company settings/);
   await capture('company-settings');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Checklist templates');
+  await pressButton(page, /^Time zone/);
+  await capture('company-time-zones');
+});
+
+test('Checklist templates', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('manager'));
+  await openFromMoreTab(page, /^Checklist templates/);
   await capture('templates');
-  await clickButton(page, /^Heating unit/);
+  await pressButton(page, /^Heating unit/);
   await capture('template-editor');
-  await clickButton(page, /^Edit Primary supply/);
+  await pressButton(page, /^Edit Primary supply/);
   await capture('template-item');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'New template');
+  await pressButton(page, 'Save');
+  await capture('template-new-errors');
+});
+
+test('The setup of a new company', async ({ company, openApp, capture }) => {
+  const page = await openApp(company.admin);
+  await openFromMoreTab(page, /^People/);
+  await pressButton(page, 'New person');
+  await pressButton(page, 'Save');
+  await capture('person-new-errors');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Departments/);
+  await capture('departments-empty');
+  await goOffline(page);
+  await pressButton(page, 'New department');
+  await getField(page, 'Name').fill(
+    'Heating, ventilation and building automation, western region',
+  );
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /Queued/)).toBeVisible();
+  await capture('departments-queued');
 });

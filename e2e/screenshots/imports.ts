@@ -1,11 +1,15 @@
+import { failRequests, stallRequests } from '../support/forcedStates';
 import {
   chooseSpreadsheet,
   LITHUANIAN_FILE,
   openImport,
+  SAMPLE_FILE,
 } from '../support/imports';
-import { getButton } from '../support/locators';
+import { getButton, pressButton } from '../support/locators';
 import { goOffline } from '../support/phone';
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
+
+const IMPORT_URL = '**/imports/buildings?*';
 
 const FILE = `Name;Address;Notes;Kind;Label;Serial;Floors
 Oak Court;9 Station Street;Key at reception;Water meter;Main meter;007123;4
@@ -15,8 +19,6 @@ Harbour View Apartments and Marina Offices, Block C;2 Quay Road;;Heating unit;Su
 
 test('Import', async ({ company, openApp, capture }) => {
   const page = await openApp(company.admin);
-  await page.getByRole('tab', { name: 'Objects' }).click();
-  await capture('import-entry');
   await openImport(page);
   await capture('import-guide');
 
@@ -58,4 +60,22 @@ test('Import', async ({ company, openApp, capture }) => {
   await capture('import-unchanged');
   await goOffline(page);
   await capture('import-offline');
+});
+
+test('Preview of the sample file', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('manager'));
+  await openImport(page);
+  const stopFailing = await failRequests(page, IMPORT_URL);
+  const stopStalling = await stallRequests(page, IMPORT_URL);
+  await chooseSpreadsheet(page, SAMPLE_FILE);
+  await capture('import-loading');
+
+  await stopStalling();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture('import-error');
+
+  await stopFailing();
+  await pressButton(page, 'Retry');
+  await expect(getButton(page, 'Import 5 objects')).toBeVisible();
+  await capture('import-sample');
 });

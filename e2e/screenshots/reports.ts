@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../support/locators';
+import { stallRequests } from '../support/forcedStates';
+import { getButton, openFromMoreTab } from '../support/locators';
 import { goOffline } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
 
 async function openReports(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Reports/ }).click();
+  await openFromMoreTab(page, /^Reports/);
   await expect(page.getByLabel(/^Jobs done: /)).toBeVisible();
 }
 
@@ -20,7 +20,7 @@ test('Reports', async ({ openApp, capture }) => {
   await expect(page.getByLabel(/^Jobs done: /)).toBeVisible();
   await capture('reports-previous-month');
 
-  await page.route('**/reports/acts?*', () => {});
+  await stallRequests(page, '**/reports/acts?*');
   await page.getByRole('button', { name: /^Approved acts/ }).click();
   await page.getByText('By technician').evaluate(node => node.scrollIntoView());
   await capture('reports-download');
@@ -32,9 +32,16 @@ test('Reports of a new company', async ({ company, openApp, capture }) => {
   const page = await openApp(company.admin);
   await openReports(page);
   await capture('reports-empty');
+
+  const stopStalling = await stallRequests(page, '**/reports/summary?*');
+  await getButton(page, 'Previous month').click();
+  await capture('reports-loading');
+  await stopStalling();
+  await expect(page.getByLabel(/^Jobs done: /)).toBeVisible();
   await goOffline(page);
   await page.getByRole('button', { name: /^Spreadsheet/ }).click();
   await capture('reports-download-error');
   await getButton(page, 'Previous month').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await capture('reports-offline');
 });

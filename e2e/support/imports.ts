@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { getButton } from './locators';
+import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
+import { openTab, pressButton } from './locators';
 import { chooseFiles } from './phone';
 
 // Bytes in windows-1257, written as the Latin-1 characters of the same value
@@ -9,9 +12,13 @@ export const LITHUANIAN_FILE = Buffer.from(
   'latin1',
 );
 
+export const SAMPLE_FILE = readFileSync(
+  path.join(ROOT_DIRECTORY, 'dev', 'sample-buildings.csv'),
+);
+
 export async function openImport(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Objects' }).click();
-  await getButton(page, 'Import from a spreadsheet').last().click();
+  await openTab(page, 'Objects');
+  await pressButton(page, 'Import from a spreadsheet');
 }
 
 export async function chooseSpreadsheet(

@@ -81,6 +81,21 @@ it('adds a manual book entry, dated today, to the list', async () => {
   expect(await screen.findByText('Manual entry · Nora Pärn')).toBeOnTheScreen();
 });
 
+it('refuses a book entry with a future date', async () => {
+  const { device } = await openBuilding();
+  device.datePicker.pickedDate = new Date('2099-01-01T12:00');
+  await selectSegment('Maintenance book');
+  await pressButton('Add entry');
+  await pressButton(/^Date:/);
+  await pressButton('Confirm date');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Choose today or an earlier day.'),
+  ).toBeOnTheScreen();
+});
+
 it('restores an archived building after a confirmation', async () => {
   const { api } = await openBuildings({
     buildings: [{ ...building, archived: true }],

@@ -24,16 +24,28 @@ describe('selectMyBuildings', () => {
     ).toEqual(linked);
   });
 
-  it('keeps every active building that a property manager receives', () => {
+  it('lists archived buildings last for a property manager', () => {
     const active = buildBuilding({
       managerUserIds: undefined,
       technicianUserIds: undefined,
     });
-    const buildings = [active, { ...active, archived: true }];
+    const archived = { ...active, archived: true };
+    const buildings = [archived, active];
 
     expect(
       selectMyBuildings(buildings, { userId: 'me', role: 'propertyManager' }),
-    ).toEqual([active]);
+    ).toEqual([active, archived]);
+  });
+
+  it('omits the archived buildings of staff', () => {
+    const archived = buildBuilding({
+      archived: true,
+      technicianUserIds: ['me'],
+    });
+
+    expect(
+      selectMyBuildings([archived], { userId: 'me', role: 'technician' }),
+    ).toEqual([]);
   });
 });
 

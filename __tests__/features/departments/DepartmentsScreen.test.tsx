@@ -11,12 +11,12 @@ import {
 
 const department = { id: 'heating', name: 'Heating', version: 3 };
 
-function openDepartments() {
+function openDepartments(users = []) {
   return openFromMoreTab(/Departments/, {
     user: buildUser({ role: 'manager' }),
     records: {
       departments: [department],
-      users: [buildUser({ departmentId: department.id })],
+      users,
     },
   });
 }
@@ -41,12 +41,12 @@ it('renames a department', async () => {
   ).toEqual({ name: 'Boilers', version: 3 });
 });
 
-it('shows why a department with people cannot be deleted', async () => {
+it('shows why the server refused a deletion', async () => {
   const { api } = await openDepartments();
   api.setHandler('DELETE /departments/*', () =>
     createErrorResponse(409, 'department_in_use'),
   );
-  await pressButton(/1 person/);
+  await pressButton(/Heating/);
 
   await pressButton('Delete department');
   await pressButton('Delete');
@@ -54,4 +54,15 @@ it('shows why a department with people cannot be deleted', async () => {
   expect(
     await screen.findByText(/Move this department's people/),
   ).toBeOnTheScreen();
+});
+
+it('offers no deletion of a department with members', async () => {
+  await openDepartments([buildUser({ departmentId: department.id })]);
+
+  await pressButton(/1 person/);
+
+  expect(
+    await screen.findByText(/^To delete this department/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Delete department')).not.toBeOnTheScreen();
 });

@@ -101,3 +101,13 @@ it('is not offered to a technician', async () => {
 
   expect(screen.queryByText('Reports')).not.toBeOnTheScreen();
 });
+
+it('opens Approvals from the warning about waiting acts', async () => {
+  await openReports();
+
+  await pressButton('Open Approvals');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Approvals' }),
+  ).toBeOnTheScreen();
+});

@@ -137,3 +137,13 @@ it("sets another user's password", async () => {
 
   expect(body).toEqual({ password: PASSWORD });
 });
+
+it('warns an admin who changes their own role', async () => {
+  await openUsers();
+  await pressButton(/Ada Lind/);
+  await pressButton(/^Role:/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Manager' }));
+
+  expect(await screen.findByText(/Only another admin/)).toBeOnTheScreen();
+});

@@ -59,3 +59,9 @@ it('shows the reason in the row of a refused creation', async () => {
     await screen.findByText("Your role doesn't allow this."),
   ).toBeOnTheScreen();
 });
+
+it('shows no empty state under a queued record', async () => {
+  await createDepartmentOffline();
+
+  expect(screen.queryByText('No departments yet')).not.toBeOnTheScreen();
+});

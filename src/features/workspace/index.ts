@@ -14,10 +14,12 @@ export {
   READING_RULES,
 } from './constants/decimalRules';
 export { MANAGER_ROLES, type TabName, TABS_BY_ROLE } from './constants/roles';
+export { useCompanyToday } from './hooks/useCompanyToday';
 export { useDeleteRecord } from './hooks/useDeleteRecord';
 export { useEditableRecord } from './hooks/useEditableRecord';
 export { useIsClient } from './hooks/useIsClient';
 export { useIsManager } from './hooks/useIsManager';
+export { useQueuedChanges } from './hooks/useQueuedChanges';
 export { type RecordEdit, useRecordForm } from './hooks/useRecordForm';
 export { useRequest } from './hooks/useRequest';
 export { useSortedRecords } from './hooks/useSortedRecords';

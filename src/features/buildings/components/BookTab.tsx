@@ -86,11 +86,13 @@ export function BookTab({ building, header }: BuildingTabProps) {
       keyExtractor={entry => entry.id}
       renderItem={({ item }) => <BookEntryCard entry={item} />}
       empty={
-        <EmptyState
-          icon="book-open-outline"
-          title={t('buildings.book.emptyTitle')}
-          message={t('buildings.book.emptyMessage')}
-        />
+        unsentItems.length === 0 && (
+          <EmptyState
+            icon="book-open-outline"
+            title={t('buildings.book.emptyTitle')}
+            message={t('buildings.book.emptyMessage')}
+          />
+        )
       }
     />
   );

@@ -57,7 +57,7 @@ const BuildingRow = memo(function BuildingRowContent({
 interface BuildingListProps {
   search: BuildingSearch;
   /** Appears when there is no building to search. */
-  empty: ReactElement;
+  empty: ReactElement | false;
   header?: ReactElement | null;
   unsentItems?: readonly OutboxItem[];
 }

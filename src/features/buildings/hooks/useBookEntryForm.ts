@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useRecordForm } from '@/features/workspace';
+import { i18n } from '@/i18n';
 import { createBookEntryRequest } from '@/services/api/endpoints/buildings.api';
 import { limits } from '@/services/api/generated/limits';
 import type { Building } from '@/services/api/types';
 import { requiredChoice, requiredText, toDateString } from '@/shared/utils';
 
 const bookEntrySchema = object({
-  date: requiredChoice<string>(),
+  // An entry cannot be edited, so a future date would stay first in the book.
+  date: requiredChoice<string>().test(
+    'notFuture',
+    () => i18n.t('buildings.book.futureDate'),
+    date => date <= toDateString(new Date()),
+  ),
   text: requiredText(limits.maxLongTextLength),
 });
 

@@ -16,7 +16,10 @@ import {
   getBuildingValues,
 } from '../utils/buildingForm';
 
-export function useBuildingForm(building: Building | undefined) {
+export function useBuildingForm(
+  building: Building | undefined,
+  isSetupStep: boolean,
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -40,7 +43,7 @@ export function useBuildingForm(building: Building | undefined) {
           },
     successMessage: t('buildings.form.saved'),
     onSaved: result => {
-      if (!building && result?.status === 'sent') {
+      if (!building && !isSetupStep && result?.status === 'sent') {
         navigation.dispatch(
           StackActions.replace('BuildingDetail', {
             buildingId: result.data.id,

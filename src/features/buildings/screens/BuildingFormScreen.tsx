@@ -14,9 +14,14 @@ import { EquipmentField } from '../components/EquipmentField';
 import { LinkedUsersField } from '../components/LinkedUsersField';
 import { useBuildingForm } from '../hooks/useBuildingForm';
 
-function BuildingForm({ building }: { building: Building | undefined }) {
+interface BuildingFormProps {
+  building: Building | undefined;
+  isSetupStep: boolean;
+}
+
+function BuildingForm({ building, isSetupStep }: BuildingFormProps) {
   const { t } = useTranslation();
-  const { form, save, isBusy, error } = useBuildingForm(building);
+  const { form, save, isBusy, error } = useBuildingForm(building, isSetupStep);
   return (
     <StackScreen
       title={t(
@@ -64,11 +69,11 @@ function BuildingForm({ building }: { building: Building | undefined }) {
 
 export function BuildingFormScreen({ route }: ScreenProps<'BuildingForm'>) {
   const { t } = useTranslation();
-  const buildingId = route.params?.buildingId;
+  const { buildingId, isSetupStep = false } = route.params ?? {};
   const building = useEditableRecord('buildings', buildingId);
   return buildingId && !building ? (
     <MissingRecordScreen title={t('buildings.form.editTitle')} />
   ) : (
-    <BuildingForm building={building} />
+    <BuildingForm building={building} isSetupStep={isSetupStep} />
   );
 }

@@ -32,7 +32,11 @@ export function BuildingsScreen() {
       title={t('buildings.title')}
       action={importAction}
       isScrollable={false}
-      fab={!isArchived && search.totalCount > 0 ? createAction : undefined}
+      fab={
+        !isArchived && search.totalCount + unsentItems.length > 0
+          ? createAction
+          : undefined
+      }
       toolbar={
         <>
           <SearchField
@@ -64,17 +68,19 @@ export function BuildingsScreen() {
               message={t('buildings.emptyArchive.message')}
             />
           ) : (
-            <EmptyState
-              icon="office-building-outline"
-              title={t('buildings.empty.title')}
-              message={t(
-                isManager
-                  ? 'buildings.empty.managerMessage'
-                  : 'buildings.empty.message',
-              )}
-              action={createAction}
-              secondaryAction={importAction}
-            />
+            unsentItems.length === 0 && (
+              <EmptyState
+                icon="office-building-outline"
+                title={t('buildings.empty.title')}
+                message={t(
+                  isManager
+                    ? 'buildings.empty.managerMessage'
+                    : 'buildings.empty.message',
+                )}
+                action={createAction}
+                secondaryAction={importAction}
+              />
+            )
           )
         }
       />

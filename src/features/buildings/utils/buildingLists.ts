@@ -15,11 +15,18 @@ function isLinked(building: Building, { userId, role }: Viewer): boolean {
   );
 }
 
+/** A property manager has no other list, so theirs ends with the archived ones. */
 export function selectMyBuildings(
   buildings: Building[],
   viewer: Viewer,
 ): Building[] {
-  return buildings.filter(
-    building => !building.archived && isLinked(building, viewer),
+  const linkedBuildings = buildings.filter(building =>
+    isLinked(building, viewer),
   );
+  return [
+    ...linkedBuildings.filter(building => !building.archived),
+    ...linkedBuildings.filter(
+      building => building.archived && viewer.role === 'propertyManager',
+    ),
+  ];
 }

@@ -5,6 +5,7 @@ import {
   StackScreen,
   useEditableRecord,
 } from '@/features/workspace';
+import { LANGUAGE_CODES } from '@/i18n';
 import type { Company } from '@/services/api/types';
 import { useClaims } from '@/services/workspace/hooks';
 import {
@@ -15,8 +16,6 @@ import {
 } from '@/shared/components';
 
 import { useCompanyForm } from '../hooks/useCompanyForm';
-
-const LANGUAGES: Company['language'][] = ['en', 'es', 'fr'];
 
 function CompanyForm({ company }: { company: Company }) {
   const { t } = useTranslation();
@@ -50,6 +49,7 @@ function CompanyForm({ company }: { company: Company }) {
         name="currency"
         label={t('company.currency')}
         hint={t('company.currencyHint')}
+        maxLength={3}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
@@ -59,7 +59,7 @@ function CompanyForm({ company }: { company: Company }) {
         name="language"
         label={t('company.language')}
         hint={t('company.languageHint')}
-        options={LANGUAGES.map(value => ({
+        options={LANGUAGE_CODES.map(value => ({
           value,
           label: t(`company.languages.${value}`),
         }))}

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Department } from '@/services/api/types';
-import { Button, SheetActions, TextField } from '@/shared/components';
+import { Button, SheetActions, Text, TextField } from '@/shared/components';
 
 import { useDepartmentForm } from '../hooks/useDepartmentForm';
 
 interface DepartmentFormProps {
   department: Department | undefined;
+  hasMembers: boolean;
   onClose(): void;
 }
 
-export function DepartmentForm({ department, onClose }: DepartmentFormProps) {
+export function DepartmentForm({
+  department,
+  hasMembers,
+  onClose,
+}: DepartmentFormProps) {
   const { t } = useTranslation();
   const { form, save, deleteDepartment, isBusy, error } = useDepartmentForm(
     department,
@@ -32,7 +37,10 @@ export function DepartmentForm({ department, onClose }: DepartmentFormProps) {
         isBusy={isBusy}
         error={error}
       />
-      {department && (
+      {hasMembers && (
+        <Text variant="secondary">{t('departments.delete.hasMembers')}</Text>
+      )}
+      {department && !hasMembers && (
         <Button
           label={t('departments.delete.action')}
           variant="danger"

@@ -24,7 +24,9 @@ export function DepartmentsScreen() {
     <StackScreen
       title={t('departments.title')}
       isScrollable={false}
-      fab={departments.length > 0 ? createAction : undefined}
+      fab={
+        departments.length + unsentItems.length > 0 ? createAction : undefined
+      }
     >
       <CachedList
         unsentItems={unsentItems}
@@ -45,12 +47,14 @@ export function DepartmentsScreen() {
           </RowGroup>
         )}
         empty={
-          <EmptyState
-            icon="account-group-outline"
-            title={t('departments.emptyTitle')}
-            message={t('departments.emptyMessage')}
-            action={createAction}
-          />
+          unsentItems.length === 0 && (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('departments.emptyTitle')}
+              message={t('departments.emptyMessage')}
+              action={createAction}
+            />
+          )
         }
       />
       <Sheet
@@ -63,7 +67,11 @@ export function DepartmentsScreen() {
             : 'departments.createTitle',
         )}
       >
-        <DepartmentForm department={selectedDepartment} onClose={sheet.close} />
+        <DepartmentForm
+          department={selectedDepartment}
+          hasMembers={memberCounts.has(selectedDepartment?.id ?? '')}
+          onClose={sheet.close}
+        />
       </Sheet>
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { MonthReport } from '@/services/api/endpoints/reports.api';
@@ -10,6 +11,7 @@ import { TechnicianBreakdown } from './TechnicianBreakdown';
 
 export function ReportContent({ report }: { report: MonthReport }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDateWith } = useFormat();
   const { trend, waitingActCount } = report;
   return (
@@ -19,6 +21,13 @@ export function ReportContent({ report }: { report: MonthReport }) {
         <InlineMessage
           tone="warning"
           message={t('reports.waitingActs', { count: waitingActCount })}
+          action={{
+            label: t('reports.openApprovals'),
+            onPress: () =>
+              navigation.dispatch(
+                StackActions.popTo('Home', { screen: 'ApprovalsTab' }),
+              ),
+          }}
         />
       )}
       {trend.some(item => item.doneJobCount > 0) && (

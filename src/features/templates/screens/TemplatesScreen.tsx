@@ -62,7 +62,7 @@ export function TemplatesScreen() {
     <StackScreen
       title={t('templates.title')}
       isScrollable={false}
-      fab={templates.length > 0 ? createAction : undefined}
+      fab={templates.length + unsentItems.length > 0 ? createAction : undefined}
     >
       <CachedList
         unsentItems={unsentItems}
@@ -70,12 +70,14 @@ export function TemplatesScreen() {
         keyExtractor={template => template.id}
         renderItem={({ item }) => <TemplateRow template={item} />}
         empty={
-          <EmptyState
-            icon="format-list-checks"
-            title={t('templates.emptyTitle')}
-            message={t('templates.emptyMessage')}
-            action={createAction}
-          />
+          unsentItems.length === 0 && (
+            <EmptyState
+              icon="format-list-checks"
+              title={t('templates.emptyTitle')}
+              message={t('templates.emptyMessage')}
+              action={createAction}
+            />
+          )
         }
       />
     </StackScreen>

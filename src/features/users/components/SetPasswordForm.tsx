@@ -9,6 +9,7 @@ import { useWorkspace } from '@/services/workspace/hooks';
 import { PasswordField, SheetActions, useToast } from '@/shared/components';
 
 import { setPasswordSchema } from '../utils/userForm';
+import { ConnectionNotice } from './ConnectionNotice';
 
 interface SetPasswordFormProps {
   userId: string;
@@ -34,6 +35,7 @@ export function SetPasswordForm({ userId, onClose }: SetPasswordFormProps) {
 
   return (
     <>
+      <ConnectionNotice />
       <PasswordField
         control={form.control}
         name="password"

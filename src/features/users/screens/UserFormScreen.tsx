@@ -1,4 +1,4 @@
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -65,6 +65,8 @@ function EditUserForm({ user }: { user: User }) {
   const { t } = useTranslation();
   const { userId } = useClaims();
   const { form, save, isBusy, error } = useEditUserForm(user);
+  const role = useWatch({ control: form.control, name: 'role' });
+  const isOwnAccount = user.id === userId;
   return (
     <StackScreen
       title={t('users.form.editTitle')}
@@ -80,7 +82,14 @@ function EditUserForm({ user }: { user: User }) {
       <FormProvider {...form}>
         <UserFields />
       </FormProvider>
-      {user.id !== userId && <AccountActions user={user} />}
+      {isOwnAccount ? (
+        <InlineMessage
+          tone="warning"
+          message={role === 'admin' ? null : t('users.ownRoleWarning')}
+        />
+      ) : (
+        <AccountActions user={user} />
+      )}
     </StackScreen>
   );
 }

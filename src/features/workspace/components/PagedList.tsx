@@ -23,7 +23,7 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { tw } = useTheme();
 
-  function renderEmptyContent(): ReactElement {
+  function renderEmptyContent(): ReactElement | false {
     if (query.isPending) {
       return <SkeletonList />;
     }

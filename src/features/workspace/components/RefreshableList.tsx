@@ -17,8 +17,8 @@ export interface ListProps<Item> extends Pick<
   unsentItems?: readonly OutboxItem[];
   /** The rows join each other and the toolbar with no gap, as in a table. */
   isContinuous?: boolean;
-  /** An `EmptyState` or a `NoResultsState`. */
-  empty: ReactElement;
+  /** An `EmptyState` or a `NoResultsState`. False when `unsentItems` fill the list. */
+  empty: ReactElement | false;
 }
 
 interface RefreshableListProps<Item>
@@ -66,7 +66,7 @@ export function RefreshableList<Item>({
           </View>
         ) : null
       }
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty || null}
       ItemSeparatorComponent={isContinuous ? undefined : RowGap}
       // The bottom padding lets the last row scroll clear of a floating button.
       contentContainerStyle={tw.style(

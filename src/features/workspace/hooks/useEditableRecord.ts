@@ -1,5 +1,7 @@
 import type { CachedRecord, CollectionName } from '@/services/sync/RecordCache';
-import { useOutboxItems, useRecord } from '@/services/workspace/hooks';
+import { useRecord } from '@/services/workspace/hooks';
+
+import { useQueuedChanges } from './useQueuedChanges';
 
 /**
  * Returns a cached record with its queued edits applied, so that a second
@@ -11,13 +13,6 @@ export function useEditableRecord<Name extends CollectionName>(
   id: string | undefined,
 ): CachedRecord<Name> | undefined {
   const record = useRecord(name, id);
-  const queuedBodies = useOutboxItems()
-    .filter(
-      ({ state, recordId, request }) =>
-        state === 'queued' && recordId === id && request.method === 'patch',
-    )
-    .map(item => item.request.body);
-  return record && queuedBodies.length > 0
-    ? Object.assign({}, record, ...queuedBodies)
-    : record;
+  const changes = useQueuedChanges(id);
+  return record && changes ? { ...record, ...changes } : record;
 }
