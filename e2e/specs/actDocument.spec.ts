@@ -121,7 +121,9 @@ test("a French company's act is French on an English phone", async ({
   openApp,
 }) => {
   const { api } = company.admin;
-  await readData(api.PATCH('/company', { body: { language: 'fr' } }));
+  const { changes } = await readData(api.GET('/sync'));
+  const { version } = changes.companies[0]!;
+  await readData(api.PATCH('/company', { body: { version, language: 'fr' } }));
   const { technician } = await addVisitJob(company);
   const page = await openApp(technician);
   await openJob(page);
