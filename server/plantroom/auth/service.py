@@ -50,6 +50,14 @@ async def start_session(session: AsyncSession, *, user: User, secret_key: Secret
     return _issue_tokens(user, device_session, secret_key)
 
 
+async def _lock_password(session: AsyncSession, user: User) -> bool:
+    """Return False if the password has changed. A later change waits, and revokes this sign-in."""
+    statement = select(User.password_hash).where(
+        User.company_id == user.company_id, User.id == user.id
+    )
+    return await session.scalar(statement.with_for_update(read=True)) == user.password_hash
+
+
 async def log_in(
     session: AsyncSession, *, credentials: Credentials, address: str, secret_key: SecretStr
 ) -> AuthTokens:
@@ -64,7 +72,7 @@ async def log_in(
         session, key=account_key, max_attempts=limits.MAX_LOGIN_ATTEMPTS_PER_ACCOUNT
     )
     is_verified = await verify_password(credentials.password, user.password_hash if user else None)
-    if user is None or not is_verified:
+    if user is None or not is_verified or not await _lock_password(session, user):
         raise ApiError(ErrorCode.BAD_CREDENTIALS, "email or password is wrong")
     _require_active(user)
 

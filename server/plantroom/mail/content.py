@@ -1,7 +1,7 @@
 """What each kind of mail says, read from the records as they are when it is sent."""
 
 import asyncio
-from decimal import Decimal
+from uuid import UUID
 
 from pydantic import SecretStr
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -18,7 +18,10 @@ from plantroom.mail.rendering import MailContent, format_date, format_money, for
 from plantroom.mail.service import get_property_manager_ids
 from plantroom.media.models import MediaFile
 from plantroom.media.storage import MediaStorage
+from plantroom.quotes.models import Quote
+from plantroom.quotes.schemas import QuoteStatus
 from plantroom.users.models import User
+from plantroom.users.schemas import STAFF_ROLES
 
 
 def _create_job_content(
@@ -48,11 +51,16 @@ def _create_new_job_content(job: Job, building: Building, company: Company) -> M
     return _create_job_content(job, building, rows)
 
 
-def _create_quote_content(
-    job: Job, building: Building, company: Company, *, details: dict[str, str]
-) -> MailContent:
-    amount = format_money(Decimal(details["amount"]), details["currency"], company)
-    return _create_job_content(job, building, {"amount": amount, "description": details["text"]})
+async def _load_quote_content(
+    session: AsyncSession, job: Job, building: Building, *, mail: QueuedMail, company: Company
+) -> MailContent | None:
+    quote = await session.get_one(Quote, (company.id, UUID(mail.details["quote_id"])))
+    # Each revision queues a mail of its own.
+    is_revised = str(quote.version) != mail.details["quote_version"]
+    if is_revised or quote.status != QuoteStatus.PENDING or building.archived:
+        return None
+    amount = format_money(quote.amount, quote.currency, company)
+    return _create_job_content(job, building, {"amount": amount, "description": quote.text})
 
 
 async def _load_act_content(
@@ -72,22 +80,20 @@ async def _load_act_content(
 
 
 async def _load_job_content(
-    session: AsyncSession, mail: QueuedMail, *, company: Company, storage: MediaStorage
+    session: AsyncSession, mail: QueuedMail, *, company: Company, user: User, storage: MediaStorage
 ) -> MailContent | None:
     job = await session.get_one(Job, (company.id, mail.job_id))
     building = await session.get_one(Building, (company.id, job.building_id))
     if mail.kind == MailKind.NEW_JOB:
         is_withdrawn = job.status == JobStatus.CANCELLED or building.archived
-        if job.assignee_id != mail.user_id or is_withdrawn:
+        if job.assignee_id != user.id or user.role not in STAFF_ROLES or is_withdrawn:
             return None
         return _create_new_job_content(job, building, company)
 
-    if mail.user_id not in await get_property_manager_ids(session, job=job):
+    if user.id not in await get_property_manager_ids(session, job=job):
         return None
     if mail.kind == MailKind.QUOTE_WAITING:
-        if job.status != JobStatus.QUOTED or building.archived:
-            return None
-        return _create_quote_content(job, building, company, details=mail.details)
+        return await _load_quote_content(session, job, building, mail=mail, company=company)
 
     act = await session.get_one(Act, (company.id, mail.act_id))
     return await _load_act_content(session, job, building, act=act, storage=storage)
@@ -106,7 +112,7 @@ async def load_content(
     if not user.active or (mail.kind == MailKind.INVITATION and user.has_password):
         return None
     if mail.job_id:
-        return await _load_job_content(session, mail, company=company, storage=storage)
+        return await _load_job_content(session, mail, company=company, user=user, storage=storage)
 
     code, expires_at = issue_code(session, kind=mail.kind, user=user, secret_key=secret_key)
     rows: dict[str, str | None] = {

@@ -1,15 +1,15 @@
 """Queues mail in the caller's transaction, so that no request depends on SMTP or the worker."""
 
-from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
 from plantroom.buildings.models import BuildingLink, LinkKind
 from plantroom.jobs.models import Job
 from plantroom.mail.models import MailKind, QueuedMail
+from plantroom.quotes.models import Quote
 from plantroom.users.models import User
 from plantroom.users.schemas import Role
 
@@ -40,24 +40,14 @@ def queue_new_job_mail(session: AsyncSession, *, job: Job, user_id: UUID) -> Non
     )
 
 
-async def queue_quote_waiting_mail(
-    session: AsyncSession, *, job: Job, amount: Decimal, currency: str, text: str
-) -> None:
-    """Mail the building's property managers, in place of unsent mail about an earlier price."""
-    # The worker locks a row while it talks to the SMTP server, which a request must not wait for.
-    unsent_ids = (
-        select(QueuedMail.id)
-        .where(QueuedMail.job_id == job.id, QueuedMail.kind == MailKind.QUOTE_WAITING)
-        .with_for_update(skip_locked=True)
-    )
-    await session.exec(delete(QueuedMail).where(col(QueuedMail.id).in_(unsent_ids)))
+async def queue_quote_waiting_mail(session: AsyncSession, *, job: Job, quote: Quote) -> None:
     session.add_all(
         QueuedMail(
             company_id=job.company_id,
             user_id=user_id,
             kind=MailKind.QUOTE_WAITING,
             job_id=job.id,
-            details={"amount": str(amount), "currency": currency, "text": text},
+            details={"quote_id": str(quote.id), "quote_version": str(quote.version)},
         )
         for user_id in await get_property_manager_ids(session, job=job)
     )

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, not_, select, update
+from sqlmodel import col, delete, not_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
@@ -80,3 +80,8 @@ async def mark_notices_read(
     if not selection.all:
         statement = statement.where(col(Notice.id).in_(selection.ids))
     await session.exec(statement.values(read=True))
+
+
+async def delete_notices(session: AsyncSession, *, user_id: UUID) -> None:
+    """Records no removal, so the caller must raise the user's `access_version`."""
+    await session.exec(delete(Notice).where(col(Notice.user_id) == user_id))

@@ -39,9 +39,7 @@ async def _offer_quote(
         recipient_ids=await get_property_manager_ids(session, job=job),
         job=job,
     )
-    await queue_quote_waiting_mail(
-        session, job=job, amount=quote.amount, currency=quote.currency, text=quote.text
-    )
+    await queue_quote_waiting_mail(session, job=job, quote=quote)
     await record_job_event(
         session,
         actor=actor,

@@ -14,9 +14,10 @@ from plantroom.departments.visibility import select_visible_departments
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.mail.models import MailKind
 from plantroom.mail.service import queue_account_mail
+from plantroom.notices.service import delete_notices
 from plantroom.sync.removals import add_removal
 from plantroom.users.models import User
-from plantroom.users.schemas import STAFF_ROLES, Role, UserCreate, UserUpdate
+from plantroom.users.schemas import MANAGER_ROLES, STAFF_ROLES, Role, UserCreate, UserUpdate
 from plantroom.users.visibility import select_visible_users
 
 
@@ -101,6 +102,9 @@ async def update_user(
         user.access_version += 1
         # Property managers do not see each other.
         add_removal(session, user)
+        if user.role not in MANAGER_ROLES:
+            # They quote jobs and comments that the new role may not read.
+            await delete_notices(session, user_id=user.id)
     if "email" in previous_values and not user.has_password:
         queue_account_mail(session, kind=MailKind.INVITATION, user=user)
     if not user.active:

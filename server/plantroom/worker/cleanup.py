@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists
 from sqlmodel import SQLModel, and_, col, delete, or_, select, update
 
+from plantroom import limits
 from plantroom.auth.models import AttemptCounter, DeviceSession, PasswordCode
 from plantroom.auth.tokens import RefreshClaims
 from plantroom.core.clock import get_current_time
@@ -14,6 +15,7 @@ from plantroom.core.database import create_session
 from plantroom.core.idempotency import IdempotencyRecord
 from plantroom.core.tenancy import enter_company, lock_company
 from plantroom.media.models import MediaFile
+from plantroom.notices.models import Notice
 from plantroom.worker.context import WorkerContext
 
 UNREFERENCED_MEDIA_RETENTION = timedelta(days=90)
@@ -29,6 +31,8 @@ async def purge_expired_rows(context: WorkerContext) -> None:
         delete(IdempotencyRecord).where(
             col(IdempotencyRecord.created_at) < now - IDEMPOTENCY_RETENTION
         ),
+        # Only sync reads notices, and phones drop those before its window.
+        delete(Notice).where(col(Notice.created_at) < now - timedelta(limits.SYNC_WINDOW_DAYS)),
         delete(PasswordCode).where(col(PasswordCode.expires_at) < now),
     ]
     for statement in statements:

@@ -1,4 +1,7 @@
+from sqlalchemy import text
+
 from plantroom import limits
+from plantroom.auth.passwords import verify_password
 from tests.support.api import PASSWORD, ApiUser, get_body, get_error
 
 
@@ -64,3 +67,17 @@ def test_password_change_ends_only_the_other_sessions(client, admin):
     get_body(admin.post("/auth/password", {"currentPassword": PASSWORD, "newPassword": "x" * 8}))
 
     assert [user.get("/sync").status_code for user in (admin, other_device)] == [200, 401]
+
+
+def test_password_replaced_during_its_verification_starts_no_session(
+    client, engine, technician, monkeypatch
+):
+    async def verify_and_replace_password(password, password_hash):
+        statement = text("UPDATE users SET password_hash = 'replaced' WHERE id = :id")
+        with engine.begin() as connection:
+            connection.execute(statement, {"id": technician.id})
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr("plantroom.auth.service.verify_password", verify_and_replace_password)
+
+    assert get_error(log_in(client, technician.email)) == (401, "bad_credentials")

@@ -82,6 +82,29 @@ def test_write_of_another_company_signals_nothing(socket, other_workspace):
         socket.recv(SILENCE_SECONDS)
 
 
+def test_company_id_in_the_first_message_is_ignored(open_socket, technician, other_workspace):
+    message = {
+        "accessToken": technician.tokens["accessToken"],
+        "companyId": other_workspace.company_id,
+    }
+    socket = open_socket(json.dumps(message))
+    socket.recv(TIMEOUT_SECONDS)
+
+    other_workspace.create_building()
+
+    with pytest.raises(TimeoutError):
+        socket.recv(SILENCE_SECONDS)
+
+
+def test_signal_to_a_client_names_no_record(open_socket, workspace, property_manager):
+    socket = open_socket(json.dumps({"accessToken": property_manager.tokens["accessToken"]}))
+    socket.recv(TIMEOUT_SECONDS)
+
+    workspace.create_building()
+
+    assert socket.recv(TIMEOUT_SECONDS) == "changed"
+
+
 def test_refused_write_signals_nothing(socket, remote_admin, technician):
     assert remote_admin.patch(f"/users/{technician.id}", {"version": 9}).status_code == 409
 

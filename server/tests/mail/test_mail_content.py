@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 from plantroom.companies.schemas import Language
 from plantroom.mail.rendering import load_texts
@@ -94,6 +95,14 @@ def test_client_unlinked_before_sending_receives_no_act(
     assert mailbox.receive_mails(linked_client.email) == []
 
 
+def test_assignee_who_became_a_client_before_sending_receives_no_job(
+    workspace, job, technician, mailbox
+):
+    workspace.change_role(technician, "propertyManager")
+
+    assert mailbox.receive_mails(technician.email) == []
+
+
 def test_user_disabled_before_sending_receives_nothing(admin, job, technician, mailbox):
     get_body(admin.patch(f"/users/{technician.id}", {"version": 1, "active": False}))
 
@@ -115,6 +124,19 @@ def test_quote_revised_before_sending_is_mailed_with_its_last_price(
     [mail] = mailbox.receive_mails(linked_client.email)
 
     assert "€1,250.50" in mail.text
+
+
+def test_quote_revised_during_a_failed_attempt_is_not_mailed_with_its_old_price(
+    connection, admin, linked_client, quote, mailbox
+):
+    # The worker holds this lock while it waits for the SMTP server.
+    connection.execute(text("SELECT FROM queued_mails FOR UPDATE"))
+    get_body(admin.patch(f"/quotes/{quote['id']}", {"version": 1, "amount": "1250.5"}))
+    connection.rollback()
+
+    mails = mailbox.receive_mails(linked_client.email)
+
+    assert ["€1,250.50" in mail.text for mail in mails] == [True]
 
 
 def test_quote_decided_before_sending_is_not_mailed(linked_client, quote, mailbox):

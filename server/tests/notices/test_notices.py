@@ -1,5 +1,8 @@
+import pytest
+
 from tests.support.api import get_body
 from tests.support.cache import download_records, get_notice_kinds
+from tests.support.quotes import post_quote
 from tests.support.visits import submit_visit
 
 
@@ -74,3 +77,34 @@ def test_marking_all_read_affects_only_the_caller(workspace, manager, technician
     get_body(technician.post("/notices/read", {"all": True}))
 
     assert [get_notices(user)[0]["read"] for user in (technician, manager)] == [True, False]
+
+
+def test_assignee_who_became_a_client_gets_no_rejection_reason(workspace, technician, job):
+    act = submit_visit(technician, job)
+    workspace.change_role(technician, "propertyManager")
+
+    workspace.decide_act(act, "reject", "No reading")
+
+    assert get_notices(technician) == []
+
+
+def test_unlinked_client_loses_the_notices_of_that_building(workspace, admin, property_manager):
+    building = workspace.create_building(managerUserIds=[property_manager.id])
+    get_body(post_quote(admin, workspace.create_job(buildingId=building["id"], agreedTime=None)))
+
+    workspace.update_building(building, managerUserIds=[])
+
+    assert get_notices(property_manager) == []
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_kinds"), [("technician", []), ("admin", ["jobCommented"])]
+)
+def test_manager_keeps_the_notices_of_others_jobs_only_in_a_manager_role(
+    workspace, manager, technician, job, role, expected_kinds
+):
+    get_body(technician.post(f"/jobs/{job['id']}/comments", {"text": "The key is missing"}))
+
+    workspace.change_role(manager, role)
+
+    assert get_notice_kinds(manager) == expected_kinds

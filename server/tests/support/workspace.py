@@ -44,6 +44,11 @@ class Workspace:
     def update_job(self, job, **fields):
         return self._update_record(f"/jobs/{job['id']}", fields)
 
+    def change_role(self, user, role):
+        """Change the role of a user who was never edited, and sign them in again."""
+        get_body(self.admin.patch(f"/users/{user.id}", {"version": 1, "role": role}))
+        user.log_in()
+
     def decide_act(self, act, decision, reason=""):
         """Return the act's job."""
         body = {"decision": decision, "reason": reason}

@@ -114,6 +114,18 @@ def test_row_is_purged_only_once_expired(
     assert execute_sql(f"SELECT FROM {table} WHERE company_id = :id") == 0
 
 
+@pytest.mark.parametrize(("day_count", "expected_count"), [(34, 1), (36, 0)])
+def test_notice_is_purged_once_it_leaves_the_sync_window(
+    job, mailbox, execute_sql, day_count, expected_count
+):
+    created_at = f"now() - interval '{day_count} days'"
+    execute_sql(f"UPDATE notices SET created_at = {created_at} WHERE company_id = :id")
+
+    mailbox.run_task(purge_expired_rows)
+
+    assert execute_sql("SELECT FROM notices WHERE company_id = :id") == expected_count
+
+
 def test_only_expired_attempt_counters_are_purged(mailbox, execute_sql):
     execute_sql(
         "INSERT INTO attempt_counters VALUES"

@@ -1,6 +1,6 @@
 from tests.access.matrix import MANAGERS, Entry
 
-FILES = {"file": ("buildings.csv", b"name,address\nBirch Residences,31 Mill Road\n")}
+FILES = {"file": ("buildings.csv", b"name,address\nImported Court,8 Quay Street\n")}
 
 ENTRIES = [
     Entry("POST /imports/buildings", MANAGERS, files=FILES),
