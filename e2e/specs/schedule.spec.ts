@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import { lightFormat } from 'date-fns/lightFormat';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { readData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText, pressButton } from '../support/locators';
 import { pickDateTime, restartApp } from '../support/phone';
 import type { TestUser } from '../support/TestCompany';
 
@@ -18,6 +21,19 @@ async function pickField(page: Page, label: string, value: Date) {
 function requestHoliday(user: TestUser, from: string, to: string) {
   const body = { kind: 'holiday' as const, from, to };
   return readData(user.api.POST('/schedule-requests', { body }));
+}
+
+/** Adds a shift on this week's Monday. */
+function addShift(user: TestUser, startTime: string, endTime: string) {
+  const date = lightFormat(startOfISOWeek(new Date()), 'yyyy-MM-dd');
+  const body = { userId: user.id, date, startTime, endTime };
+  return readData(user.api.POST('/shifts', { body }));
+}
+
+async function openShiftForm(page: Page, hours: RegExp): Promise<void> {
+  await openSchedule(page);
+  await pressButton(page, /^Alice Admin, Monday/);
+  await page.getByRole('dialog').getByRole('button', { name: hours }).click();
 }
 
 test('acceptance 11: a holiday that overlaps an approved one is refused', async ({
@@ -109,4 +125,45 @@ test('a manager opens a shift request from its notice and sets the hours', async
     `${NEXT_YEAR}-07-01T07:00:00Z`,
     `${NEXT_YEAR}-07-02T07:00:00Z`,
   ]);
+});
+
+test('a shift that is edited to cross midnight counts on both dates', async ({
+  company,
+  openApp,
+}) => {
+  await addShift(company.admin, '14:00', '22:00');
+  const page = await openApp(company.admin);
+  await openShiftForm(page, /14:00–22:00/);
+
+  await pickField(page, 'Ends', new Date(NEXT_YEAR, 0, 1, 6, 0));
+  await pressButton(page, 'Save');
+
+  await expect(getButton(page, /Monday.*14:00–06:00$/)).toBeVisible();
+  await expect(getButton(page, /Tuesday.*14:00–06:00/)).toBeVisible();
+});
+
+test("an edit that overlaps the person's other shift is refused", async ({
+  company,
+  openApp,
+}) => {
+  await addShift(company.admin, '06:00', '10:00');
+  await addShift(company.admin, '14:00', '22:00');
+  const page = await openApp(company.admin);
+  await openShiftForm(page, /06:00–10:00/);
+
+  await pickField(page, 'Ends', new Date(NEXT_YEAR, 0, 1, 15, 0));
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, /overlaps another shift/)).toBeVisible();
+});
+
+test('a deleted shift leaves the grid', async ({ company, openApp }) => {
+  await addShift(company.admin, '14:00', '22:00');
+  const page = await openApp(company.admin);
+  await openShiftForm(page, /14:00–22:00/);
+
+  await pressButton(page, 'Delete shift');
+  await pressButton(page, 'Delete');
+
+  await expect(getButton(page, /Monday.*no shift$/)).toBeVisible();
 });

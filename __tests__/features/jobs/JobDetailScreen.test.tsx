@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -9,10 +9,11 @@ import {
 } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, reconnect } from '../../support/userActions';
 import {
   building,
   buildTodayJob,
+  chooseOption,
   manager,
   renderJobs,
   technician,
@@ -92,6 +93,49 @@ it('explains a conflict and offers its act to a manager', async () => {
     screen.getByText('It arrived after the job was reassigned.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Review act' })).toBeOnTheScreen();
+});
+
+it('offers a manager the review of a submitted act', async () => {
+  await openJob(
+    manager,
+    buildTodayJob({ status: 'submitted', acts: [buildActSummary()] }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Review act' })).toBeOnTheScreen();
+});
+
+it("leads a manager from a draft to the job's time", async () => {
+  const job = buildTodayJob({ status: 'draft', agreedTime: null });
+  await renderJobs(manager, [job]);
+  await pressButton('1 job without a time');
+  await pressButton(new RegExp(job.title));
+
+  await pressButton('Set a time');
+
+  expect(await screen.findByLabelText('Agreed time: Choose')).toBeOnTheScreen();
+});
+
+it('undoes a queued reassignment', async () => {
+  const job = buildTodayJob();
+  const { api, device } = await openJob(manager, job);
+  api.setHandler('PATCH /jobs/*', () => job);
+  api.isOffline = true;
+  await pressButton(/Marta Kask.*Assignee/);
+  await chooseOption(/Nora Pärn/);
+  await screen.findByText('Queued');
+
+  await pressButton(/Marta Kask.*Assignee/);
+  await screen.findByRole('radio', { name: /Nora Pärn/, checked: true });
+  await chooseOption(/Marta Kask/);
+  await screen.findByText(/2 uploads waiting/);
+  api.isOffline = false;
+  await reconnect(device);
+
+  await waitFor(() =>
+    expect(
+      api.getRequests('PATCH /jobs/*').map(({ body }) => body.assigneeId),
+    ).toEqual([manager.id, technician.id]),
+  );
 });
 
 it('cancels a job after a confirmation', async () => {

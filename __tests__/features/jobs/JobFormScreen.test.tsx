@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBuilding } from '../../support/factories';
 import { createErrorResponse } from '../../support/fakeApi';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 import {
   building,
   buildTodayJob,
@@ -120,4 +120,17 @@ it('disables a locked building', async () => {
   await openEditForm(buildTodayJob({ buildingLocked: true }));
 
   expect(screen.getByLabelText('Object: Birch Residences')).toBeDisabled();
+});
+
+it('starts a second offline edit from the first, and keeps the other fields', async () => {
+  const { api } = await openEditForm(buildTodayJob());
+  api.isOffline = true;
+  await fillField('Title', 'Annual check');
+  await pressButton('Save');
+
+  await pressButton('More actions');
+  await pressButton('Edit job');
+
+  expect(await screen.findByDisplayValue('Annual check')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Assignee: Marta Kask')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { createErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 import {
+  building,
   buildTodayJob,
   chooseOption,
   getNoon,
@@ -113,4 +114,12 @@ it("offers a new company's admin the first steps, with the job after the object"
     screen.getByRole('button', { name: /Add a technician/ }),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Create a job/ })).toBeNull();
+});
+
+it('takes a manager from the object to the job, since only an admin adds accounts', async () => {
+  await renderApp({ user: manager, records: { buildings: [building] } });
+
+  expect(
+    await screen.findByRole('button', { name: 'Next: create a job' }),
+  ).toBeOnTheScreen();
 });

@@ -41,6 +41,15 @@ function openPlans(plans) {
   });
 }
 
+async function fillNewPlanForm(device) {
+  device.datePicker.pickedDate = new Date(2027, 0, 31);
+  await pressButton('New plan');
+  await pressButton('Select all 2 objects');
+  await fillField('Title', 'Meter round');
+  await pressButton('First visit: Choose');
+  await pressButton('Confirm date');
+}
+
 it('marks a plan whose assignee is disabled', async () => {
   await openPlans([plan]);
 
@@ -52,13 +61,8 @@ it('marks a plan whose assignee is disabled', async () => {
 it('creates plans for every active building', async () => {
   const { api, device } = await openPlans([]);
   api.setHandler('POST /plans', () => ({ items: [] }));
-  device.datePicker.pickedDate = new Date(2027, 0, 31);
 
-  await pressButton('New plan');
-  await pressButton('Select all 2 objects');
-  await fillField('Title', 'Meter round');
-  await pressButton('First visit: Choose');
-  await pressButton('Confirm date');
+  await fillNewPlanForm(device);
 
   expect(
     await captureRequestBody(api, 'POST /plans', 'Create plan'),
@@ -85,4 +89,17 @@ it('keeps the input of a refused edit', async () => {
     await screen.findByText(errors.codes.version_conflict),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pump round');
+});
+
+it('lists a plan that was created offline as queued', async () => {
+  const { api, device } = await openPlans([]);
+  await fillNewPlanForm(device);
+  api.isOffline = true;
+
+  await pressButton('Create plan');
+
+  expect(
+    await screen.findByRole('button', { name: /Meter round/ }),
+  ).toHaveTextContent(/Queued/);
+  expect(screen.queryByText('No recurring jobs yet')).not.toBeOnTheScreen();
 });

@@ -45,6 +45,15 @@ it('files a request for the day of an empty cell', async () => {
   });
 });
 
+it('starts a holiday request from a day with a shift', async () => {
+  await openSchedule(technician, { shifts: [buildShift()] });
+
+  await pressButton(/^Marta Kask, Wednesday/);
+  await pressButton('Request a holiday');
+
+  expect(await screen.findByLabelText(/^First day: 7 Jul/)).toBeOnTheScreen();
+});
+
 it('shows an overlap with an approved holiday while offline', async () => {
   const { api, device } = await openSchedule(technician, {
     scheduleRequests: [buildHoliday()],

@@ -133,6 +133,20 @@ it('sends only the changed field of a shift', async () => {
   });
 });
 
+it("starts a shift's second offline edit from the first", async () => {
+  const { api, device } = await openShiftForm(buildShift());
+  api.isOffline = true;
+  await pickValue(device, 'Ends', '2027-07-07T12:00');
+  await pressButton('Save');
+  await screen.findByText('Shift changes');
+
+  await pressButton(/^Marta Kask, Wednesday/);
+  fireEvent.press(await screen.findByText('08:00–17:00'));
+
+  expect(await screen.findByLabelText('Ends: 12:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Starts: 08:00')).toBeOnTheScreen();
+});
+
 it('deletes a shift after a confirmation', async () => {
   const shift = buildShift();
   const { api } = await openShiftForm(shift);

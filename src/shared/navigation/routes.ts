@@ -37,7 +37,8 @@ export type RootStackParamList = {
   Faults: { buildingId: string; firstFaultId?: string };
   FaultQuoteForm: { buildingId: string; faultId: string };
   BookEntryForm: { buildingId: string };
-  BuildingForm: { buildingId?: string } | undefined;
+  /** With `isSetupStep`, saving returns to the setup steps. */
+  BuildingForm: { buildingId?: string; isSetupStep?: boolean } | undefined;
 
   Reports: undefined;
 
@@ -51,7 +52,8 @@ export type RootStackParamList = {
   JobSearch: undefined;
   JobHistory: { jobId: string };
   JobDetail: { jobId: string };
-  JobForm: { jobId?: string; buildingId?: string } | undefined;
+  JobForm:
+    { jobId?: string; buildingId?: string; assigneeId?: string } | undefined;
 
   QuoteForm: { jobId: string; quoteId?: string };
   ClientRequests: undefined;

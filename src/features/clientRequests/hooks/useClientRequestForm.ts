@@ -3,8 +3,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { array, type InferType, object, string } from 'yup';
 
+import { useBuildingOptions } from '@/features/jobs';
 import { createPhotos } from '@/features/visits';
-import { useRecordForm, useSortedRecords } from '@/features/workspace';
+import { useRecordForm } from '@/features/workspace';
 import { buildReportProblemRequest } from '@/services/api/endpoints/clientRequests.api';
 import { limits } from '@/services/api/generated/limits';
 import type { Job } from '@/services/api/types';
@@ -20,10 +21,9 @@ const schema = object({
 export function useClientRequestForm(buildingId: string | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const buildings = useSortedRecords('buildings').filter(
-    building => !building.archived,
-  );
-  const onlyBuildingId = buildings.length === 1 ? buildings[0]?.id : undefined;
+  const buildingOptions = useBuildingOptions();
+  const onlyBuildingId =
+    buildingOptions.length === 1 ? buildingOptions[0]?.value : undefined;
 
   const recordForm = useRecordForm<InferType<typeof schema>, Job>({
     resolver: yupResolver(schema),
@@ -50,5 +50,5 @@ export function useClientRequestForm(buildingId: string | undefined) {
           : StackActions.popTo('ClientRequests'),
       ),
   });
-  return { ...recordForm, buildings };
+  return { ...recordForm, buildingOptions };
 }

@@ -18,7 +18,7 @@ export function ClientRequestFormScreen({
   route,
 }: ScreenProps<'ClientRequestForm'>) {
   const { t } = useTranslation();
-  const { form, save, isBusy, error, buildings } = useClientRequestForm(
+  const { form, save, isBusy, error, buildingOptions } = useClientRequestForm(
     route.params?.buildingId,
   );
   const { control, getValues } = form;
@@ -39,12 +39,7 @@ export function ClientRequestFormScreen({
         control={control}
         name="buildingId"
         label={t('jobs.fields.building')}
-        options={buildings.map(({ id, name, address }) => ({
-          value: id,
-          label: name,
-          description: address,
-          icon: 'office-building-outline',
-        }))}
+        options={buildingOptions}
         emptyMessage={t('clientRequests.form.noBuildings')}
       />
       <TextField

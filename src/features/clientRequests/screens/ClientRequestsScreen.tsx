@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { JobCard } from '@/features/jobs';
-import { CachedList, StackScreen, UnsentRecordRow } from '@/features/workspace';
+import { CachedList, StackScreen } from '@/features/workspace';
 import { EmptyState } from '@/shared/components';
 
 import { ReportProblemButton } from '../components/ReportProblemButton';
@@ -17,22 +17,18 @@ export function ClientRequestsScreen() {
       footer={<ReportProblemButton />}
     >
       <CachedList
-        data={[...unsentItems, ...requests]}
-        keyExtractor={item => item.id}
-        getItemType={item => ('request' in item ? 'unsent' : 'job')}
-        renderItem={({ item }) =>
-          'request' in item ? (
-            <UnsentRecordRow item={item} />
-          ) : (
-            <JobCard job={item} />
-          )
-        }
+        unsentItems={unsentItems}
+        data={requests}
+        keyExtractor={job => job.id}
+        renderItem={({ item }) => <JobCard job={item} />}
         empty={
-          <EmptyState
-            icon="message-alert-outline"
-            title={t('clientRequests.empty.title')}
-            message={t('clientRequests.empty.message')}
-          />
+          unsentItems.length === 0 && (
+            <EmptyState
+              icon="message-alert-outline"
+              title={t('clientRequests.empty.title')}
+              message={t('clientRequests.empty.message')}
+            />
+          )
         }
       />
     </StackScreen>

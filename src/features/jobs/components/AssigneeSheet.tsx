@@ -10,7 +10,7 @@ export function AssigneeSheet({ assignment }: { assignment: JobAssignment }) {
   const assigneeId = assignment.job?.assigneeId;
   return (
     <SelectSheet
-      isOpen={assignment.job !== null}
+      isOpen={assignment.job !== undefined}
       onClose={assignment.closeSheet}
       title={t('jobs.fields.assignee')}
       options={useAssigneeOptions(assigneeId, assignment.job?.agreedTime)}

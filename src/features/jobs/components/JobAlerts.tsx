@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsManager } from '@/features/workspace';
 import type { Job } from '@/services/api/types';
 import { InlineMessage } from '@/shared/components';
 
-import { getConflictingAct, getRejectionReason } from '../utils/jobState';
+import { getRejectionReason } from '../utils/jobState';
 
 /** Explains a rejection that awaits rework, and a conflict. */
 export function JobAlerts({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isManager = useIsManager();
-  const visitId = getConflictingAct(job)?.visitId;
   return (
     <>
       <InlineMessage
@@ -24,14 +19,6 @@ export function JobAlerts({ job }: { job: Job }) {
           title={t('jobs.detail.conflictTitle')}
           message={t(`jobs.detail.conflictReasons.${job.conflictReason}`)}
           icon="alert-outline"
-          action={
-            isManager && visitId
-              ? {
-                  label: t('acts.reviewTitle'),
-                  onPress: () => navigation.navigate('ActReview', { visitId }),
-                }
-              : undefined
-          }
         />
       )}
     </>

@@ -2,65 +2,59 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useClaims, useCollection } from '@/services/workspace/hooks';
-import { IconTile, ListRow, RowGroup, Text } from '@/shared/components';
+import { Button, ListRow, RowGroup, Text } from '@/shared/components';
 import { useTheme } from '@/theme';
 
-const STEPS = [
-  { name: 'building', icon: 'office-building-outline', route: 'BuildingForm' },
-  { name: 'technician', icon: 'account-hard-hat-outline', route: 'UserForm' },
-  { name: 'job', icon: 'clipboard-plus-outline', route: 'JobForm' },
-] as const;
+import { useSetupSteps } from '../hooks/useSetupSteps';
+
+const STEP_ICONS = {
+  building: 'office-building-outline',
+  technician: 'account-hard-hat-outline',
+  job: 'clipboard-plus-outline',
+} as const;
 
 /** The empty state of a company that has no jobs. */
 export function SetupSteps() {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const isAdmin = useClaims().role === 'admin';
-  const buildings = [...useCollection('buildings').values()];
-  const users = [...useCollection('users').values()];
-  const isStepDone = {
-    building: buildings.some(building => !building.archived),
-    technician: users.some(user => user.active && user.role === 'technician'),
-    job: false,
-  };
+  const steps = useSetupSteps();
+  const nextStep = steps.find(step => !step.isDone);
   return (
-    <View style={tw`gap-5 pt-4`}>
-      <View style={tw`items-center gap-1.5`}>
-        <IconTile icon="clipboard-text-outline" size={64} />
-        <Text role="heading" variant="heading" style={tw`mt-2 text-center`}>
+    <View style={tw`gap-3 pt-2`}>
+      <View style={tw`gap-1`}>
+        <Text role="heading" variant="heading">
           {t('jobs.setup.title')}
         </Text>
-        <Text color="muted" style={tw`text-center`}>
-          {t('jobs.setup.message')}
-        </Text>
+        <Text color="muted">{t('jobs.setup.message')}</Text>
       </View>
       <RowGroup>
-        {STEPS.filter(({ name }) => isAdmin || name !== 'technician').map(
-          ({ name, icon, route }) => {
-            const isDone = isStepDone[name];
-            const isBlocked = name === 'job' && !isStepDone.building;
-            return (
-              <ListRow
-                key={name}
-                title={t(`jobs.setup.${name}.title`)}
-                subtitle={t(
-                  isDone ? 'jobs.setup.done' : `jobs.setup.${name}.hint`,
-                )}
-                icon={isDone ? 'check' : icon}
-                tone={isDone ? 'success' : 'primary'}
-                titleColor={isBlocked ? 'muted' : undefined}
-                onPress={
-                  isDone || isBlocked
-                    ? undefined
-                    : () => navigation.navigate(route)
-                }
-              />
-            );
-          },
-        )}
+        {steps.map(({ name, isDone, open }) => (
+          <ListRow
+            key={name}
+            title={t(`jobs.setup.${name}.title`)}
+            subtitle={t(isDone ? 'jobs.setup.done' : `jobs.setup.${name}.hint`)}
+            icon={isDone ? 'check' : STEP_ICONS[name]}
+            tone={isDone ? 'success' : 'primary'}
+            titleColor={open ? undefined : 'muted'}
+            onPress={open}
+          />
+        ))}
       </RowGroup>
+      {nextStep?.open && (
+        <Button
+          label={t(`jobs.setup.${nextStep.name}.next`)}
+          onPress={nextStep.open}
+        />
+      )}
+      {nextStep?.name === 'building' && (
+        <Button
+          variant="plain"
+          icon="table-arrow-down"
+          label={t('imports.open')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSubmit } from '@/features/workspace';
+import { useEditableRecord, useSubmit } from '@/features/workspace';
 import { buildUpdateJobRequest } from '@/services/api/endpoints/jobs.api';
 import type { Job } from '@/services/api/types';
 
@@ -11,8 +11,11 @@ export type JobAssignment = ReturnType<typeof useJobAssignment>;
 export function useJobAssignment() {
   const { t } = useTranslation();
   const { submit, error } = useSubmit();
-  const [job, setJob] = useState<Job | null>(null);
-  const closeSheet = useCallback(() => setJob(null), []);
+  const [jobId, setJobId] = useState<string>();
+  // A queued assignment counts, so that it can be undone offline.
+  const job = useEditableRecord('jobs', jobId);
+  const openSheet = useCallback(({ id }: Job) => setJobId(id), []);
+  const closeSheet = useCallback(() => setJobId(undefined), []);
 
   async function assignJob(assigneeId: string): Promise<void> {
     if (!job || job.version === undefined || job.assigneeId === assigneeId) {
@@ -29,5 +32,5 @@ export function useJobAssignment() {
     );
   }
 
-  return { job, error, openSheet: setJob, closeSheet, assignJob };
+  return { job, error, openSheet, closeSheet, assignJob };
 }

@@ -15,7 +15,7 @@ import {
 } from '../utils/jobForm';
 import { calculateSeasonDeadline } from '../utils/seasons';
 
-export function useJobForm(job: Job | undefined, buildingId?: string) {
+export function useJobForm(job: Job | undefined, defaults: Partial<Job>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -23,7 +23,7 @@ export function useJobForm(job: Job | undefined, buildingId?: string) {
 
   const recordForm = useRecordForm({
     resolver: yupResolver(jobFormSchema),
-    values: getJobFormValues(job ?? { buildingId }),
+    values: getJobFormValues(job ?? defaults),
     version: job?.version,
     buildWrite: edit => buildJobWrite(job?.id, edit),
     successMessage: t(job ? 'jobs.form.saved' : 'jobs.form.created'),

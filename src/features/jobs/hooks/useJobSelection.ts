@@ -35,7 +35,7 @@ export function useJobSelection(listedJobs: readonly Job[]) {
   const toggleJob = useCallback((jobId: string) => {
     setSelectedIds(previousIds => {
       const ids = new Set(previousIds);
-      if (!ids.delete(jobId)) {
+      if (!ids.delete(jobId) && ids.size < limits.maxReassignedJobs) {
         ids.add(jobId);
       }
       return ids;

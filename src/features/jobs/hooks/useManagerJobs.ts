@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { useUnsentItems } from '@/features/workspace';
+
 import {
   filterJobs,
   filterJobsByDay,
@@ -19,6 +21,7 @@ import { useVisibleJobs } from './useVisibleJobs';
 export function useManagerJobs() {
   const jobs = useVisibleJobs();
   const today = useToday();
+  const unsentItems = useUnsentItems('createJob');
   const [period, setPeriod] = useState<JobPeriod>({ kind: 'today' });
 
   const todayJobs = useMemo(() => filterJobsByDay(jobs, today), [jobs, today]);
@@ -46,5 +49,6 @@ export function useManagerJobs() {
     };
   }, [jobs, todayJobs, today]);
 
-  return { period, setPeriod, items, counts, hasJobs: jobs.length > 0 };
+  const hasJobs = jobs.length + unsentItems.length > 0;
+  return { period, setPeriod, items, counts, hasJobs, unsentItems };
 }

@@ -17,9 +17,10 @@ import type { Building, Job } from '@/services/api/types';
 import { useWorkspace } from '@/services/workspace/hooks';
 import {
   ActionMenu,
+  Button,
+  Card,
   ErrorState,
   InlineMessage,
-  SectionHeader,
   SkeletonList,
   Text,
 } from '@/shared/components';
@@ -35,6 +36,7 @@ import { JobPillRow } from '../components/JobPillRow';
 import { JobTimeTiles } from '../components/JobTimeTiles';
 import { useJobActions } from '../hooks/useJobActions';
 import { useJobDetail } from '../hooks/useJobDetail';
+import { useManagerAction } from '../hooks/useManagerAction';
 import { isJobAwaitingWork } from '../utils/jobState';
 
 interface JobDetailProps {
@@ -55,9 +57,10 @@ function JobDetail({
   const { t } = useTranslation();
   const { userId } = useWorkspace();
   const { actions, assignment, onAssign, error } = useJobActions(job);
+  const managerAction = useManagerAction(job);
   const menu = useDisclosure();
   const title = t('jobs.jobWithNumber', { number: job.number });
-  const hasFooter =
+  const hasVisitFooter =
     visit !== undefined ||
     (job.assigneeId === userId && isJobAwaitingWork(job));
   return (
@@ -73,7 +76,14 @@ function JobDetail({
           : undefined
       }
       error={error}
-      footer={hasFooter && <JobVisitFooter job={job} />}
+      footer={
+        (managerAction || hasVisitFooter) && (
+          <>
+            {hasVisitFooter && <JobVisitFooter job={job} />}
+            {managerAction && <Button {...managerAction} />}
+          </>
+        )
+      }
     >
       <JobPillRow job={job} visit={visit} hasInterval />
       <Text role="heading" variant="title">
@@ -84,18 +94,18 @@ function JobDetail({
       )}
       <JobAlerts job={job} />
       <JobTimeTiles job={job} />
+      {job.description !== '' && (
+        <Card>
+          <Text variant="secondary">{t('jobs.fields.description')}</Text>
+          <Text selectable>{job.description}</Text>
+        </Card>
+      )}
       {sections}
       <JobFacts job={job} building={building} onAssign={onAssign} />
-      <JobHistoryLink job={job} />
-      {job.description !== '' && (
-        <>
-          <SectionHeader title={t('jobs.fields.description')} />
-          <Text selectable>{job.description}</Text>
-        </>
-      )}
       <JobFaults job={job} />
       <JobActs acts={job.acts} />
       <JobVisitSections job={job} />
+      <JobHistoryLink job={job} />
       <ActionMenu
         isOpen={menu.isOpen}
         onClose={menu.close}

@@ -24,12 +24,13 @@ const JOB_TYPES: Job['type'][] = ['job', 'request'];
 
 interface JobFormProps {
   job: Job | undefined;
-  buildingId: string | undefined;
+  /** The initial values of a new job. */
+  defaults: Partial<Job>;
 }
 
-function JobForm({ job, buildingId }: JobFormProps) {
+function JobForm({ job, defaults }: JobFormProps) {
   const { t } = useTranslation();
-  const { form, save, isBusy, error } = useJobForm(job, buildingId);
+  const { form, save, isBusy, error } = useJobForm(job, defaults);
   const { control, formState } = form;
   // The invalid field may be scrolled out of view.
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
@@ -85,10 +86,10 @@ function JobForm({ job, buildingId }: JobFormProps) {
 
 export function JobFormScreen({ route }: ScreenProps<'JobForm'>) {
   const { t } = useTranslation();
-  const { jobId, buildingId } = route.params ?? {};
+  const { jobId, ...defaults } = route.params ?? {};
   const job = useEditableRecord('jobs', jobId);
   if (jobId && !job) {
     return <MissingRecordScreen title={t('jobs.editJob')} />;
   }
-  return <JobForm job={job} buildingId={buildingId} />;
+  return <JobForm job={job} defaults={defaults} />;
 }

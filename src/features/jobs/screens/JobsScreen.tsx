@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen, useUnsentItems } from '@/features/workspace';
+import { TabScreen } from '@/features/workspace';
 import { EmptyState } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 
@@ -31,9 +31,13 @@ function EmptyPeriodState({ period }: { period: JobPeriod }) {
 export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { period, setPeriod, items, counts, hasJobs } = useManagerJobs();
-  const unsentItems = useUnsentItems('createJob');
+  const { period, setPeriod, items, counts, hasJobs, unsentItems } =
+    useManagerJobs();
   const hasShortcuts = counts.conflict + counts.overdue + counts.noTime > 0;
+  const createAction = {
+    label: t('jobs.newJob'),
+    onPress: () => navigation.navigate('JobForm'),
+  };
 
   function openList(filter: JobFilter): void {
     navigation.navigate('JobList', { filter });
@@ -67,10 +71,7 @@ export function JobsScreen() {
       toolbar={
         hasJobs && <PeriodSegments period={period} onChange={setPeriod} />
       }
-      fab={{
-        label: t('jobs.newJob'),
-        onPress: () => navigation.navigate('JobForm'),
-      }}
+      fab={hasJobs ? createAction : undefined}
       isScrollable={false}
     >
       <JobList

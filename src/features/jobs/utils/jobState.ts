@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { ActSummary, Building, Job } from '@/services/api/types';
+import type { Building, Job } from '@/services/api/types';
 import { parseDate, toDateString } from '@/shared/utils';
 
 export function isJobOpen(job: Job): boolean {
@@ -81,8 +81,4 @@ export function getRejectionReason(job: Job): string | null {
   return isJobAwaitingWork(job)
     ? (rejectedActs.at(-1)?.rejectReason ?? null)
     : null;
-}
-
-export function getConflictingAct(job: Job): ActSummary | undefined {
-  return job.acts.find(act => act.status === 'submitted' && act.conflictReason);
 }

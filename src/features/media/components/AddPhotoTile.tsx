@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/shared/components';
+import { Icon, RevealedView, Text, Touchable } from '@/shared/components';
 import { useDisclosure } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
@@ -42,9 +42,9 @@ export function AddPhotoTile(options: AddPhotosOptions) {
         </Touchable>
       )}
       {problem && (
-        <View style={tw`w-full`}>
+        <RevealedView style={tw`w-full`}>
           <PhotoProblemMessage problem={problem} />
-        </View>
+        </RevealedView>
       )}
       <PhotoSourceMenu
         isOpen={menu.isOpen}

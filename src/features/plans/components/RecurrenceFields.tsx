@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatInterval } from '@/features/jobs';
-import { DateTimeField } from '@/features/workspace';
+import { DateTimeField, useCompanyToday } from '@/features/workspace';
 import { InlineMessage, PickerField, TextField } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
 import { useTheme } from '@/theme';
 
-import { useCompanyToday } from '../hooks/useCompanyToday';
 import { listUpcomingDates } from '../utils/planDates';
 import {
   INTERVAL_UNITS,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { useSortedRecords } from '@/features/workspace';
+import { useSortedRecords, useUnsentItems } from '@/features/workspace';
+import type { Schemas } from '@/services/api/types';
 import { useCollection } from '@/services/workspace/hooks';
 import { filterBySearch } from '@/shared/utils';
 
@@ -11,6 +12,11 @@ export function usePlanList(buildingId: string | undefined) {
   const sortedBuildings = useSortedRecords('buildings');
   const users = useCollection('users');
   const [query, setQuery] = useState('');
+  const unsentItems = useUnsentItems('createPlans').filter(
+    ({ request }) =>
+      !buildingId ||
+      (request.body as Schemas['PlansCreate']).buildingIds.includes(buildingId),
+  );
 
   const plans = useMemo(() => {
     const indexes = new Map(
@@ -37,5 +43,11 @@ export function usePlanList(buildingId: string | undefined) {
     [plans, query, buildings, users],
   );
 
-  return { hasPlans: plans.length > 0, matchingPlans, query, setQuery };
+  return {
+    hasPlans: plans.length + unsentItems.length > 0,
+    matchingPlans,
+    unsentItems,
+    query,
+    setQuery,
+  };
 }

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, StackScreen } from '@/features/workspace';
+import { CachedList, StackScreen, useCompanyToday } from '@/features/workspace';
 import { EmptyState, NoResultsState, SearchField } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { PlanRow } from '../components/PlanRow';
-import { useCompanyToday } from '../hooks/useCompanyToday';
 import { usePlanList } from '../hooks/usePlanList';
 
 export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buildingId = route.params?.buildingId;
-  const { hasPlans, matchingPlans, query, setQuery } = usePlanList(buildingId);
+  const { hasPlans, matchingPlans, unsentItems, query, setQuery } =
+    usePlanList(buildingId);
   const today = useCompanyToday();
   const createAction = {
     label: t('plans.newPlan'),
@@ -36,13 +36,16 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
       fab={hasPlans ? createAction : undefined}
     >
       <CachedList
+        unsentItems={unsentItems}
         data={matchingPlans}
         extraData={today}
         keyExtractor={plan => plan.id}
         renderItem={({ item }) => <PlanRow plan={item} today={today} />}
         empty={
           hasPlans ? (
-            <NoResultsState query={query} onClear={() => setQuery('')} />
+            query.trim() !== '' && (
+              <NoResultsState query={query} onClear={() => setQuery('')} />
+            )
           ) : (
             <EmptyState
               icon="repeat"

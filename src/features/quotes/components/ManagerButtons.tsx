@@ -51,7 +51,7 @@ export function ManagerButtons({ job, quote }: JobQuote) {
   }
   return (
     <>
-      <NoClientWarning job={job} />
+      <NoClientWarning buildingId={job.buildingId} />
       <InlineMessage message={error} />
       <ButtonRow>
         <Button

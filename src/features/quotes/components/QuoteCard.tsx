@@ -19,11 +19,12 @@ export const QuoteCard = memo(function QuoteCardContent({
 }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatDate, formatDateTime, formatMoney } = useFormat();
   const navigation = useNavigation();
   const building = useRecord('buildings', job.buildingId);
   const isPending = quote.status === 'pending';
   const isCancelled = job.status === 'cancelled';
+  const isPlanned = quote.status === 'approved' && !isCancelled;
   return (
     <Card style={tw`p-0`}>
       <Touchable
@@ -47,7 +48,13 @@ export const QuoteCard = memo(function QuoteCardContent({
           <PillRow>
             <QuoteStatusPill quote={quote} />
             {isCancelled && <Pill label={t('quotes.jobCancelled')} />}
-            {quote.status === 'approved' && !isCancelled && job.deadline && (
+            {isPlanned && job.agreedTime && (
+              <Pill
+                label={formatDateTime(job.agreedTime)}
+                icon="clock-outline"
+              />
+            )}
+            {isPlanned && job.deadline && (
               <Pill
                 label={t('jobs.deadlineWithDate', {
                   date: formatDate(job.deadline),

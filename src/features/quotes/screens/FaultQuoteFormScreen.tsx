@@ -55,7 +55,7 @@ function FaultQuoteForm({ building, fault }: FaultQuoteFormProps) {
         />
       </RowGroup>
       {fault.photoKeys.length > 0 && <PhotoGrid remoteKeys={fault.photoKeys} />}
-      <NoClientWarning job={{ buildingId: building.id }} />
+      <NoClientWarning buildingId={building.id} />
       <QuoteFields control={form.control} currency={company?.currency} />
     </StackScreen>
   );

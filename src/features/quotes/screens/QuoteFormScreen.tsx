@@ -39,7 +39,7 @@ function QuoteForm({ title, job, quote }: QuoteFormProps) {
           subtitle={building?.name}
         />
       </RowGroup>
-      <NoClientWarning job={job} />
+      <NoClientWarning buildingId={job.buildingId} />
       <QuoteFields control={form.control} currency={currency} />
     </StackScreen>
   );

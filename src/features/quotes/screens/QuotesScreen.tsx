@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, TabScreen } from '@/features/workspace';
+import { CachedList, TabScreen, useUnsentItems } from '@/features/workspace';
 import { EmptyState, Segments } from '@/shared/components';
 
 import { DecisionSheet } from '../components/DecisionSheet';
@@ -22,6 +22,12 @@ export function QuotesScreen() {
   const sheet = useDecisionSheet();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('waiting');
   const count = lists.waiting.length;
+  // A waiting quote's card shows its own decision. These have lost their card.
+  const unsentItems = useUnsentItems('approveQuote', 'rejectQuote').filter(
+    ({ state, recordId }) =>
+      state === 'failed' &&
+      !lists.waiting.some(({ quote }) => quote.id === recordId),
+  );
   return (
     <TabScreen
       title={t('quotes.title')}
@@ -41,6 +47,7 @@ export function QuotesScreen() {
     >
       <CachedList
         key={filter}
+        unsentItems={unsentItems}
         data={lists[filter]}
         keyExtractor={({ quote }) => quote.id}
         renderItem={({ item }) => (

@@ -107,6 +107,18 @@ export function DaySheet({ screen }: { screen: ScheduleScreenState }) {
           onPress={() => openShiftForm()}
         />
       )}
+      {userId === workspace.userId && !holiday && (
+        <Button
+          variant="secondary"
+          icon={ENTRY_APPEARANCE.holiday.icon}
+          label={t('schedule.requests.askHoliday')}
+          onPress={() =>
+            closeAndNavigate(() =>
+              navigation.navigate('ScheduleRequestForm', { date }),
+            )
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCompanyToday } from '@/features/workspace';
 import { fetchScheduleWeek } from '@/services/api/endpoints/schedule.api';
 import { limits } from '@/services/api/generated/limits';
 import {
@@ -8,18 +9,12 @@ import {
   useCompany,
   useRemoteData,
 } from '@/services/workspace/hooks';
-import { useNow } from '@/shared/hooks';
-import { toZonedTime } from '@/shared/utils';
 
 import { addDaysToDate } from '../utils/localTime';
 import {
   groupSchedulesByUser,
   type SchedulesByUser,
 } from '../utils/userSchedule';
-
-export function useCompanyToday(): string {
-  return toZonedTime(useNow(), useCompany()?.timeZone).date;
-}
 
 export function useUserName(): (userId: string) => string {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   type RecordEdit,
   useRecordForm,
+  useSortedRecords,
   useSubmit,
 } from '@/features/workspace';
 import {
@@ -45,19 +46,18 @@ export interface ShiftFormOptions {
 }
 
 function useStaffOptions(currentUserId: string): SelectOption[] {
-  const users = useCollection('users');
+  const users = useSortedRecords('users');
   const departments = useCollection('departments');
   return useMemo(
     () =>
-      [...users.values()]
+      users
         .filter(user => isActiveStaff(user) || user.id === currentUserId)
         .map(user => ({
           value: user.id,
           label: user.fullName,
           description: departments.get(user.departmentId ?? '')?.name,
           hasAvatar: true,
-        }))
-        .sort((first, second) => first.label.localeCompare(second.label)),
+        })),
     [users, departments, currentUserId],
   );
 }

@@ -1,11 +1,11 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 
+import { useCompanyToday } from '@/features/workspace';
 import { useFormat } from '@/shared/hooks';
 
 import { addDaysToDate, getWeekStart, listDates } from '../utils/localTime';
 import { formatDateRange } from '../utils/scheduleFormat';
-import { useCompanyToday } from './useSchedules';
 
 /** The displayed week. Until another is chosen, it follows the current date. */
 export function useWeek() {

@@ -18,6 +18,8 @@ export function ScheduleScreen() {
   const screen = useScheduleScreen();
   const unsentItems = useUnsentItems(
     'createShift',
+    'updateShift',
+    'deleteShift',
     'copyWeek',
     'createScheduleRequest',
   );

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeField, StackScreen } from '@/features/workspace';
+import {
+  DateTimeField,
+  StackScreen,
+  useQueuedChanges,
+} from '@/features/workspace';
 import { Button, RecordGoneState, SelectField } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
@@ -56,8 +60,10 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
   const { shiftId, userId = '', date } = route.params;
   const week = useWeekSchedules(getWeekStart(date), useCachedSchedules());
   const { schedules } = week;
-  const shift =
+  const storedShift =
     schedules && shiftId ? findShiftById(schedules, shiftId) : undefined;
+  const queuedChanges = useQueuedChanges(shiftId);
+  const shift = storedShift && { ...storedShift, ...queuedChanges };
   const title = t(
     shiftId ? 'schedule.shift.editTitle' : 'schedule.shift.newTitle',
   );

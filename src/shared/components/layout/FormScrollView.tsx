@@ -13,6 +13,7 @@ import {
   FocusedInputContext,
   type FocusedInputTracker,
 } from './FocusedInputContext';
+import { type MeasurableView, RevealViewContext } from './RevealedView';
 
 interface FormScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -37,22 +38,21 @@ export function FormScrollView({
   const heightRef = useRef(0);
   useImperativeHandle(ref, () => scrollRef.current!, []);
 
-  const revealFocusedInput = useCallback(() => {
-    focusedInputRef.current?.measureInWindow(
-      (_x, inputTop, _width, inputHeight) =>
-        scrollRef.current
-          ?.getNativeScrollRef()
-          ?.measureInWindow((_viewX, top, _viewWidth, height) => {
-            const distance = getRevealDistance(
-              { top: inputTop, height: inputHeight },
-              { top, height },
-            );
-            if (distance !== 0) {
-              scrollRef.current?.scrollTo({
-                y: Math.max(0, offsetRef.current + distance),
-              });
-            }
-          }),
+  const revealView = useCallback((view: MeasurableView | null) => {
+    view?.measureInWindow((_x, targetTop, _width, targetHeight) =>
+      scrollRef.current
+        ?.getNativeScrollRef()
+        ?.measureInWindow((_viewX, top, _viewWidth, height) => {
+          const distance = getRevealDistance(
+            { top: targetTop, height: targetHeight },
+            { top, height },
+          );
+          if (distance !== 0) {
+            scrollRef.current?.scrollTo({
+              y: Math.max(0, offsetRef.current + distance),
+            });
+          }
+        }),
     );
   }, []);
 
@@ -60,7 +60,7 @@ export function FormScrollView({
     () => ({
       track(input) {
         focusedInputRef.current = input;
-        revealFocusedInput();
+        revealView(input);
       },
       release(input) {
         if (focusedInputRef.current === input) {
@@ -68,29 +68,31 @@ export function FormScrollView({
         }
       },
     }),
-    [revealFocusedInput],
+    [revealView],
   );
 
   return (
     <FocusedInputContext value={tracker}>
-      <ScrollComponent
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        {...props}
-        ref={scrollRef}
-        onScroll={event => {
-          offsetRef.current = event.nativeEvent.contentOffset.y;
-          onScroll?.(event);
-        }}
-        onLayout={event => {
-          const { height } = event.nativeEvent.layout;
-          if (height < heightRef.current) {
-            revealFocusedInput();
-          }
-          heightRef.current = height;
-          onLayout?.(event);
-        }}
-      />
+      <RevealViewContext value={revealView}>
+        <ScrollComponent
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          {...props}
+          ref={scrollRef}
+          onScroll={event => {
+            offsetRef.current = event.nativeEvent.contentOffset.y;
+            onScroll?.(event);
+          }}
+          onLayout={event => {
+            const { height } = event.nativeEvent.layout;
+            if (height < heightRef.current) {
+              revealView(focusedInputRef.current);
+            }
+            heightRef.current = height;
+            onLayout?.(event);
+          }}
+        />
+      </RevealViewContext>
     </FocusedInputContext>
   );
 }
