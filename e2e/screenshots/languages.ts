@@ -1,13 +1,8 @@
 // The main screens in each translation, where longer texts may clip.
-import type { Page } from '@playwright/test';
 import { pickLanguage } from '../support/language';
-import { getButton } from '../support/locators';
+import { getButton, openTab } from '../support/locators';
 import { getDemoAccount, test } from '../support/screenshotFixtures';
 import { addVisitJob, openJob, openStep } from '../support/visit';
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).last().click();
-}
 
 for (const language of ['es', 'fr'] as const) {
   test(`Sign-in in ${language}`, async ({ openApp, capture }) => {
