@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
+from typing import Any
 from uuid import UUID
 
 from pydantic import SecretStr
@@ -34,6 +35,17 @@ class Actor:
     @property
     def is_client(self) -> bool:
         return self.role == Role.PROPERTY_MANAGER
+
+
+def create_parameter_actor(role: Role) -> Actor:
+    """Return an actor for building a statement once for all users of `role`.
+
+    Its other fields are SQL parameters, so code can compare them with columns but not branch on
+    them. Execute the statement with the parameters `vars(actor)`.
+    """
+    values: dict[str, Any] = {field.name: bindparam(field.name) for field in fields(Actor)}
+    values["role"] = role
+    return Actor(**values)
 
 
 async def authenticate_actor(

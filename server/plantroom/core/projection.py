@@ -4,7 +4,7 @@ The response schema decides the fields, so a column that it does not declare is 
 """
 
 from collections.abc import Callable, Mapping, Sequence
-from dataclasses import dataclass, fields
+from dataclasses import dataclass
 from functools import cache
 from typing import Any, Generic
 from uuid import UUID
@@ -29,7 +29,7 @@ from sqlalchemy import (
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from plantroom.auth.actor import Actor
+from plantroom.auth.actor import Actor, create_parameter_actor
 from plantroom.core.records import SchemaT
 from plantroom.core.schemas import ResponseModel
 from plantroom.users.schemas import Role
@@ -84,8 +84,7 @@ def build_list(children: Select[Any], item: Any) -> ColumnElement[Any]:
 class Projection(Generic[SchemaT]):
     """How a row of `model`, with its children, becomes a response.
 
-    `get_values` runs once for each role. The IDs of the actor that it receives are SQL
-    parameters, so it can compare them with columns but not branch on them.
+    `get_values` runs once for each role, with the result of `create_parameter_actor`.
     """
 
     model: type[SQLModel]
@@ -121,9 +120,7 @@ class Projection(Generic[SchemaT]):
 @cache
 def _create_statement(projection: Projection[Any], role: Role) -> Select[str]:
     """Building the statement takes longer than running it for one record."""
-    parameters: dict[str, Any] = {field.name: bindparam(field.name) for field in fields(Actor)}
-    parameters["role"] = role
-    actor = Actor(**parameters)
+    actor = create_parameter_actor(role)
     ids = func.string_to_array(bindparam("ids", type_=Text), literal_column("','"))
     requested = (
         func.unnest(cast(ids, ARRAY(Uuid)))

@@ -44,15 +44,14 @@ def _stream_archive(
             building_name=act.building_name, day=closed_at.date(), act_number=act.number
         )
         try:
-            extension, chunks = "pdf", storage.read_chunks(act.storage_path)
+            extension, content = "pdf", b"".join(storage.read_chunks(act.storage_path))
         except FileNotFoundError:
             # A note takes its place, so that one lost file does not block the whole month.
             logger.error("act PDF is not in storage", extra={"storage_path": act.storage_path})
-            extension, chunks = "txt", iter([missing_text.encode()])
-        with archive.open_entry(f"{name}.{extension}", modified_at=closed_at) as entry:
-            for chunk in chunks:
-                entry.write(chunk)
-                yield archive.drain()
+            extension, content = "txt", missing_text.encode()
+        # A PDF is compressed already, and trying again takes most of the export's time.
+        archive.write_uncompressed_entry(f"{name}.{extension}", content, modified_at=closed_at)
+        yield archive.drain()
     archive.close()
     yield archive.drain()
 

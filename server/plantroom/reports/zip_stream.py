@@ -24,6 +24,14 @@ class _Pipe:
         pass
 
 
+def _create_info(name: str, modified_at: datetime) -> ZipInfo:
+    year = min(max(modified_at.year, _MIN_ZIP_YEAR), _MAX_ZIP_YEAR)
+    info = ZipInfo(name, (year, *modified_at.timetuple()[1:6]))
+    # Sequential readers cannot find the end of a stored entry whose size follows its content.
+    info.compress_type = ZIP_DEFLATED
+    return info
+
+
 class ZipStream:
     """A ZIP archive that is sent while it is written. Call `drain` after each write."""
 
@@ -32,11 +40,11 @@ class ZipStream:
         self._archive = ZipFile(self._pipe, "w")
 
     def open_entry(self, name: str, *, modified_at: datetime) -> IO[bytes]:
-        year = min(max(modified_at.year, _MIN_ZIP_YEAR), _MAX_ZIP_YEAR)
-        info = ZipInfo(name, (year, *modified_at.timetuple()[1:6]))
-        # Sequential readers cannot find the end of a stored entry whose size follows its content.
-        info.compress_type = ZIP_DEFLATED
-        return self._archive.open(info, "w")
+        return self._archive.open(_create_info(name, modified_at), "w")
+
+    def write_uncompressed_entry(self, name: str, content: bytes, *, modified_at: datetime) -> None:
+        """`ZipFile.open` takes no compression level, so this needs the whole `content`."""
+        self._archive.writestr(_create_info(name, modified_at), content, compresslevel=0)
 
     def drain(self) -> bytes:
         content = self._pipe.buffer.getvalue()

@@ -24,6 +24,7 @@ from plantroom.core.clock import get_current_time
 from plantroom.core.pagination import Cursor
 from plantroom.core.projection import Projection
 from plantroom.core.schemas import RequestModel
+from plantroom.sync.change_detection import find_changed_collection_indexes
 from plantroom.sync.collections import COLLECTIONS, SyncCollection
 from plantroom.sync.models import CompanyRevision, Removal, SyncEpoch
 from plantroom.sync.schemas import SyncChanges, SyncPage
@@ -145,7 +146,10 @@ async def _fetch_changes(
     """Return one page of records, and where the pass continues, or None at its end."""
     changes: JsonRecords = {}
     remaining_count = limits.SYNC_PAGE_SIZE
-    for index in range(position.collection_index, len(COLLECTIONS)):
+    indexes: Sequence[int] = range(position.collection_index, len(COLLECTIONS))
+    if since > 0 and position.after is None:
+        indexes = await find_changed_collection_indexes(session, actor=actor, since=since)
+    for index in indexes:
         collection = COLLECTIONS[index]
         statement = _select_rows(
             actor=actor,
