@@ -1,93 +1,108 @@
-import { addDays, setHours, startOfToday } from 'date-fns';
-import { readData } from '../support/api';
+import type { Page } from '@playwright/test';
+import { failRequests, stallRequests, SYNC_URL } from '../support/forcedStates';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from '../support/locators';
 import { goOffline } from '../support/phone';
-import { expect, test } from '../support/screenshotFixtures';
+import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
+import { submitSignInForm } from '../support/signIn';
 
-function getTime(dayOffset: number, hour: number): string {
-  return setHours(addDays(startOfToday(), dayOffset), hour).toISOString();
+async function chooseBuilding(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Object: Choose');
+  await page.getByRole('radio', { name }).click();
 }
 
 test('Jobs of a new company', async ({ company, openApp, capture }) => {
   const page = await openApp(company.admin);
-  await expect(page.getByText('Plan your first job')).toBeVisible();
+  await expect(getButton(page, 'Next: add an object')).toBeVisible();
   await capture('jobs-setup');
-
-  await page.getByRole('button', { name: 'New job' }).click();
-  await page.getByRole('button', { name: 'Create job' }).click();
+  await company.addBuilding();
+  const technician = await company.addUser('technician');
+  await expect(getButton(page, 'Next: create a job')).toBeVisible();
+  await capture('jobs-setup-last-step');
+  await pressButton(page, 'Next: create a job');
+  await pressButton(page, 'Create job');
   await capture('job-form-errors');
-});
-
-test('Jobs, My Jobs and Job Detail', async ({ company, openApp, capture }) => {
-  const technician = await company.addUser('technician', {
-    fullName: 'Marta Kask',
-  });
-  const building = await company.addBuilding({
-    name: 'Birch Residences',
-    address: '31 Mill Road',
-    notes: 'Basement, door B. Key box by the bins.',
-    equipment: [{ kind: 'heatingUnit', label: 'HU-1' }],
-  });
-  const { changes } = await readData(company.admin.api.GET('/sync'));
-  for (const fields of [
-    { title: 'Replace the mixing valve', agreedTime: getTime(-2, 9) },
-    {
-      title: 'Heating unit inspection',
-      description:
-        'Residents on the top floor report cool radiators. Check the supply temperature first.',
-      agreedTime: getTime(0, 10),
-      checklistTemplateId: changes.templates?.[0]?.id,
-    },
-    {
-      title: 'Dripping stop valve',
-      agreedTime: getTime(0, 13),
-      assigneeId: null,
-    },
-    {
-      title: 'Noise from the circulation pump',
-      type: 'request',
-      agreedTime: getTime(0, 14),
-    },
-    { title: 'Flush the heat exchanger', season: 'summer' },
-  ] as const) {
-    await company.addJob({
-      buildingId: building.id,
-      assigneeId: technician.id,
-      ...fields,
-    });
-  }
-
-  const page = await openApp(company.admin);
-  const pressButton = (name: string) =>
-    page.getByRole('button', { name }).click();
-  await expect(page.getByText('Dripping stop valve')).toBeVisible();
-  await capture('jobs');
-  await page.getByRole('tab', { name: 'This week' }).click();
-  await capture('jobs-week');
-  await pressButton('Search jobs');
-  await capture('job-list');
-  await pressButton('Heating unit inspection');
-  await capture('job-detail-manager');
-  await pressButton('More actions');
-  await capture('job-menu');
-  await pressButton('Edit job');
-  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
-  await capture('job-form');
-  await pressButton('Assignee: Marta Kask');
-  await capture('job-assignee');
 
   const technicianPage = await openApp(technician);
-  await expect(technicianPage.getByText('2 days late')).toBeVisible();
-  await goOffline(technicianPage);
-  await technicianPage.getByText('Heating unit inspection').click();
-  await capture('job-detail');
-  await technicianPage.getByRole('button', { name: 'Start visit' }).click();
-  await expect(
-    technicianPage.getByRole('progressbar', { name: 'Checklist' }),
-  ).toBeVisible();
-  await technicianPage.getByRole('button', { name: 'Back' }).click();
-  await expect(
-    technicianPage.getByRole('button', { name: 'Continue visit' }),
-  ).toBeVisible();
-  await technicianPage.getByRole('button', { name: 'Back' }).click();
+  await expect(getVisibleText(technicianPage, 'No jobs for you')).toBeVisible();
+  await capture('my-jobs-empty');
+});
+
+test('First load of Jobs', async ({ openApp, capture }) => {
+  const page = await openApp();
+  const resumeSync = await stallRequests(page, SYNC_URL);
+  await submitSignInForm(page, getDemoAccount('manager'));
+  await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
+  await capture('jobs-loading');
+  await resumeSync();
+});
+
+test('Failed first load of Jobs', async ({ openApp, capture }) => {
+  const page = await openApp();
+  await failRequests(page, SYNC_URL);
+  await submitSignInForm(page, getDemoAccount('manager'));
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture('jobs-error');
+});
+
+test("A manager's jobs", async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('manager'));
+  await expect(getButton(page, /without a time/)).toBeVisible();
+  await capture('jobs');
+  await openTab(page, 'This week');
+  await capture('jobs-week');
+  await pressButton(page, /without a time/);
+  await capture('job-list');
+  await page.getByRole('searchbox').fill('chimney');
+  await capture('job-list-no-results');
+  await pressButton(page, 'Back');
+
+  await goOffline(page);
+  await openTab(page, 'Today');
+  await pressButton(page, 'New job');
+  await chooseBuilding(page, 'Birch Residences');
+  await getField(page, 'Title').fill('Bleed the top-floor radiators');
+  await capture('job-form');
+  await pressButton(page, 'Create job');
+  await expect(getButton(page, /Bleed the top-floor.*Queued/)).toBeVisible();
+  await capture('jobs-queued');
+});
+
+test('My Jobs', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('technician'));
+  await expect(getButton(page, /Replace the mixing valve/)).toBeVisible();
+  await capture('my-jobs');
+  await goOffline(page);
   await capture('my-jobs-offline');
+  await pressButton(page, 'Search jobs');
+  await page.getByRole('searchbox').fill('chimney');
+  await capture('my-jobs-no-results');
+});
+
+test('A job with long texts', async ({ company, openApp, capture }) => {
+  const technician = await company.addUser('technician', {
+    fullName: 'Maximiliane Konstantine von Hohenberg-Lichtenstein',
+  });
+  const building = await company.addBuilding({
+    name: 'St Bartholomew and All Angels Residential Care Home, Wing B',
+    address: '1128 Great Northern Railway Terrace, Upper Kingsbridge',
+  });
+  await company.addJob({
+    title: 'Replace both circulation pumps and rebalance the east risers',
+    type: 'request',
+    buildingId: building.id,
+    assigneeId: technician.id,
+    agreedTime: new Date().toISOString(),
+    season: 'autumn',
+  });
+  const page = await openApp(company.admin);
+  await expect(getButton(page, /Replace both/)).toBeVisible();
+  await capture('jobs-long');
+  await pressButton(page, /Replace both/);
+  await capture('job-detail-long');
 });

@@ -1,5 +1,6 @@
 import { getButton } from '../support/locators';
-import { goOffline } from '../support/phone';
+import { refuseRequests } from '../support/forcedStates';
+import { goOffline, goOnline } from '../support/phone';
 import { addQuotedJob } from '../support/quotes';
 import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
 
@@ -10,6 +11,9 @@ test('Quotes', async ({ openApp, capture }) => {
   await capture('quotes-waiting');
   await page.getByRole('tab', { name: 'Decided' }).click();
   await capture('quotes-decided');
+  await page.getByRole('button', { name: 'Approved' }).first().click();
+  await capture('job-detail-client');
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Waiting', exact: true }).click();
 
   await card.click();
@@ -28,6 +32,10 @@ test('Quotes', async ({ openApp, capture }) => {
   await goOffline(page);
   await getButton(page, 'Approve for summer').click();
   await capture('quotes-queued');
+  await refuseRequests(page, /\/decision$/, 409, { code: 'quote_revised' });
+  await goOnline(page);
+  await expect(page.getByText("Your decision wasn't applied")).toBeVisible();
+  await capture('quotes-refused');
 });
 
 test("A manager's quote", async ({ company, openApp, capture }) => {

@@ -53,6 +53,32 @@ test('Approval of a shift request', async ({ openApp, capture }) => {
   await capture('schedule-approve-shift');
 });
 
+test('A refused and a queued shift', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('manager'));
+  await openSchedule(page);
+  await goOffline(page);
+  await pressButton(page, /^Marta Kask, .*17:00$/);
+  await pressButton(page, 'Add shift');
+  await pressButton(page, 'Save');
+  await capture('schedule-shift-overlap');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Marta Kask, .*17:00$/);
+  await pressButton(page, /^\d\d:\d\d–17:00/);
+  await pressButton(page, 'Delete shift');
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+  await capture('schedule-queued');
+});
+
+test('No requests', async ({ company, openApp, capture }) => {
+  const page = await openApp(company.admin);
+  await openSchedule(page);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'All requests');
+  await page.getByText('No requests yet').waitFor();
+  await capture('schedule-requests-empty');
+});
+
 test('Availability in the assignee picker', async ({ openApp, capture }) => {
   const page = await openApp(getDemoAccount('manager'));
   await pressButton(page, 'New job');
@@ -67,6 +93,11 @@ test('Schedule of a technician', async ({ openApp, capture }) => {
   const page = await openApp(getDemoAccount('technician'));
   await openSchedule(page);
   await capture('schedule-technician');
+  await pressButton(page, /^Marta Kask, .*\d$/);
+  await capture('schedule-own-day');
+  await pressButton(page, 'Request a holiday');
+  await capture('schedule-request-form');
+  await pressButton(page, 'Back');
   await goOffline(page);
   for (let weekCount = 0; weekCount < 6; weekCount++) {
     await pressButton(page, 'Previous week');
@@ -108,6 +139,9 @@ test('A long grid, an empty week and skipped copies', async ({
   const page = await openApp(company.admin);
   await openSchedule(page);
   await capture('schedule-long-grid');
+  await page.getByRole('searchbox').fill('Oskar');
+  await capture('schedule-no-results');
+  await page.getByRole('searchbox').clear();
   await pressButton(page, 'Next week');
   await capture('schedule-empty-week');
   await pressButton(page, 'Previous week');
