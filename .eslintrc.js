@@ -28,6 +28,45 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-webview',
 ];
 
+/** Node and the preview have these, so no test would notice their absence. */
+const GLOBALS_MISSING_ON_PHONE = [
+  'Buffer',
+  'document',
+  'File',
+  'localStorage',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+  'window',
+];
+
+/** `object.property`, or `.property` for a method of any object. */
+const PROPERTIES_MISSING_ON_PHONE = [
+  '.formatRangeToParts',
+  '.formatToParts',
+  '.throwIfAborted',
+  '.toSorted',
+  'AbortSignal.any',
+  'AbortSignal.timeout',
+  'Array.fromAsync',
+  'crypto.randomUUID',
+  'crypto.subtle',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+  'Map.groupBy',
+  'Object.groupBy',
+  'Response.json',
+  'URL.canParse',
+];
+
+const MISSING_ON_PHONE_MESSAGE =
+  'Hermes or React Native lacks it on at least one platform.';
+
 const layerZones = LAYERS.slice(1).map((target, index) => ({
   target,
   from: LAYERS.slice(0, index + 1).flat(),
@@ -108,6 +147,24 @@ module.exports = {
             basePath: __dirname,
             zones: [...layerZones, ...featureZones, ...entryPointZones],
           },
+        ],
+        'no-restricted-globals': [
+          'error',
+          ...GLOBALS_MISSING_ON_PHONE.map(name => ({
+            name,
+            message: MISSING_ON_PHONE_MESSAGE,
+          })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...PROPERTIES_MISSING_ON_PHONE.map(name => {
+            const [object, property] = name.split('.');
+            return {
+              ...(object && { object }),
+              property,
+              message: MISSING_ON_PHONE_MESSAGE,
+            };
+          }),
         ],
         'react/jsx-no-literals': 'error',
       },

@@ -1,13 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import { buildSignedDraft, technician } from './fixtures';
-import {
-  getStoredDrafts,
-  openChecklist,
-  openStep,
-  pressButton,
-} from './support';
+import { getStoredDrafts, openChecklist, openStep } from './support';
 
 async function openCamera(pickPhotos) {
   const { device } = await openChecklist(buildSignedDraft({ signature: null }));
