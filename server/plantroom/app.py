@@ -14,6 +14,7 @@ from plantroom.buildings.routes import router as buildings_router
 from plantroom.client_requests.routes import router as client_requests_router
 from plantroom.companies.routes import router as companies_router
 from plantroom.core.database import create_database_engine
+from plantroom.core.downloads import XLSX_CONTENT_TYPE
 from plantroom.core.error_handlers import add_error_handlers
 from plantroom.departments.routes import router as departments_router
 from plantroom.dispatch.routes import router as dispatch_router
@@ -32,7 +33,6 @@ from plantroom.operations.request_log import RequestLogMiddleware
 from plantroom.plans.routes import router as plans_router
 from plantroom.quotes.routes import router as quotes_router
 from plantroom.reports.routes import router as reports_router
-from plantroom.reports.xlsx_stream import XLSX_CONTENT_TYPE
 from plantroom.schedule.routes import router as schedule_router
 from plantroom.settings import Settings
 from plantroom.sync.routes import router as sync_router

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from plantroom.auth.actor import Actor
 from plantroom.buildings.equipment import replace_equipment
 from plantroom.buildings.models import Building, BuildingLink, LinkKind
+from plantroom.buildings.rules import require_unarchived
 from plantroom.buildings.schemas import BuildingCreate, BuildingUpdate
 from plantroom.buildings.visibility import select_visible_buildings
 from plantroom.core.models import CURRENT_REVISION
@@ -27,8 +28,7 @@ async def get_building(session: AsyncSession, *, actor: Actor, building_id: UUID
 async def require_active_building(
     session: AsyncSession, *, actor: Actor, building_id: UUID
 ) -> None:
-    if (await get_building(session, actor=actor, building_id=building_id)).archived:
-        raise ApiError(ErrorCode.BUILDING_ARCHIVED, f"building {building_id} is archived")
+    require_unarchived(await get_building(session, actor=actor, building_id=building_id))
 
 
 async def get_linked_user_ids(

@@ -7,7 +7,8 @@ from plantroom.jobs.planning import create_job
 from plantroom.jobs.schemas import JobCreate, JobType
 from plantroom.jobs.service import add_job_photos
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import create_notices, get_manager_ids
+from plantroom.notices.service import create_notices
+from plantroom.users.queries import get_manager_ids
 
 
 async def create_client_request(

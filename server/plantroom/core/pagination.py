@@ -28,6 +28,14 @@ class Cursor(RequestModel):
         except ValueError:
             return None
 
+    @classmethod
+    def parse(cls, text: str) -> Self:
+        """Raise a 422 when `text` is damaged."""
+        cursor = cls.decode(text)
+        if cursor is None:
+            raise ApiError(ErrorCode.INVALID_CURSOR, f"cursor is not a {cls.__name__}")
+        return cursor
+
 
 class PageQuery(BaseModel):
     cursor: str | None = None
@@ -47,9 +55,7 @@ async def fetch_page(
     """Return one page and the next cursor, descending by the columns named in `cursor_type`."""
     columns = [statement.selected_columns[name] for name in cursor_type.model_fields]
     if query.cursor:
-        cursor = cursor_type.decode(query.cursor)
-        if cursor is None:
-            raise ApiError(ErrorCode.INVALID_CURSOR, f"cursor is not a {cursor_type.__name__}")
+        cursor = cursor_type.parse(query.cursor)
         statement = statement.where(tuple_(*columns) < tuple(cursor.model_dump().values()))
 
     statement = statement.order_by(*(column.desc() for column in columns)).limit(query.limit + 1)

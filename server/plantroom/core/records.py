@@ -99,15 +99,16 @@ def require_version(record: Versioned, version: int) -> None:
         )
 
 
+def filter_changes(record: Versioned, values: Mapping[str, Any]) -> dict[str, Any]:
+    """Return the `values` that differ from the attributes of `record`."""
+    return {name: value for name, value in values.items() if getattr(record, name) != value}
+
+
 def apply_changes(
     record: Versioned, changes: Mapping[str, Any], *, children_changed: bool = False
 ) -> dict[str, Any]:
     """Set the attributes that differ, raise the version, and return their previous values."""
-    previous_values = {
-        name: getattr(record, name)
-        for name, value in changes.items()
-        if getattr(record, name) != value
-    }
+    previous_values = {name: getattr(record, name) for name in filter_changes(record, changes)}
     for name in previous_values:
         setattr(record, name, changes[name])
     if previous_values or children_changed:

@@ -7,7 +7,6 @@ from plantroom.auth.actor import Actor
 from plantroom.core.pagination import Cursor
 from plantroom.core.records import get_record
 from plantroom.dispatch.schemas import JobPage, JobSearchQuery
-from plantroom.errors import ApiError, ErrorCode
 from plantroom.jobs.models import Job
 from plantroom.jobs.serializers import JOB_PROJECTION
 from plantroom.jobs.visibility import select_visible_jobs
@@ -22,15 +21,11 @@ class NumberCursor(Cursor):
 
 async def _find_numbers(session: AsyncSession, query: JobSearchQuery) -> list[int]:
     """Return the matching numbers in descending order, one more than a page holds."""
-    cursor = (
-        NumberCursor.decode(query.cursor) if query.cursor else NumberCursor(number=_MAX_INTEGER)
-    )
-    if cursor is None:
-        raise ApiError(ErrorCode.INVALID_CURSOR, "cursor is not a NumberCursor")
+    upper_bound = NumberCursor.parse(query.cursor).number if query.cursor else _MAX_INTEGER
     numbers = func.search_job_numbers(
         cast(query.text.split(), ARRAY(Text)),
         cast(query.assignee_id, Uuid),
-        cast(cursor.number, Integer),
+        cast(upper_bound, Integer),
         cast(query.limit + 1, Integer),
     )
     return list(await session.exec(select(numbers)))

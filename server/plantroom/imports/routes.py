@@ -5,6 +5,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from plantroom import limits
 from plantroom.companies.schemas import Language
+from plantroom.core.downloads import XLSX_CONTENT_TYPE, describe_download
 from plantroom.core.routing import create_router
 from plantroom.dependencies import ManagerActor, UnlockedWriteSession
 from plantroom.imports import service
@@ -13,7 +14,6 @@ from plantroom.imports.template import create_template
 
 router = create_router("imports")
 
-_XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 _ENCODING_QUERY = Query(
     max_length=limits.MAX_NAME_LENGTH,
     description="Of a CSV file. Required to import one that is not Unicode, such as `cp1257`.",
@@ -35,14 +35,10 @@ async def import_buildings(
     )
 
 
-@router.get(
-    "/imports/buildings/template",
-    response_class=Response,
-    responses={200: {"content": {_XLSX_TYPE: {"schema": {"type": "string", "format": "binary"}}}}},
-)
+@router.get("/imports/buildings/template", **describe_download(XLSX_CONTENT_TYPE))
 async def download_import_template(_: ManagerActor, language: Language = Language.EN) -> Response:
     return Response(
         await run_in_threadpool(create_template, language),
-        media_type=_XLSX_TYPE,
+        media_type=XLSX_CONTENT_TYPE,
         headers={"Content-Disposition": 'attachment; filename="import-template.xlsx"'},
     )

@@ -15,9 +15,9 @@ from plantroom.jobs.schemas import JobEventKind
 from plantroom.jobs.service import get_job
 from plantroom.jobs.visibility import select_ever_assigned_jobs, select_visible_jobs
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import create_notices, get_manager_ids
+from plantroom.notices.service import create_notices
+from plantroom.users.queries import get_manager_ids, get_staff_ids
 from plantroom.users.schemas import Role
-from plantroom.users.service import get_active_staff_ids
 
 
 class EventCursor(Cursor):
@@ -37,14 +37,14 @@ async def list_events(
 
 async def _find_recipient_ids(session: AsyncSession, *, actor: Actor, job: Job) -> set[UUID]:
     """A manager's comment to the assignee reaches only those managers who have commented."""
-    recipient_ids = set(await get_manager_ids(session))
+    recipient_ids = await get_manager_ids(session)
     if actor.role != Role.TECHNICIAN and job.assignee_id not in (None, actor.id):
         statement = select(JobEvent.actor_id).where(
             JobEvent.job_id == job.id, JobEvent.kind == JobEventKind.COMMENTED
         )
         recipient_ids.intersection_update(await session.exec(statement))
     # The assignee may since have become a property manager.
-    if job.assignee_id and job.assignee_id in await get_active_staff_ids(session):
+    if job.assignee_id and job.assignee_id in await get_staff_ids(session):
         recipient_ids.add(job.assignee_id)
     return recipient_ids
 

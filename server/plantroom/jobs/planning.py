@@ -9,11 +9,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
 from plantroom.buildings.models import LinkKind
+from plantroom.buildings.rules import require_unarchived
 from plantroom.buildings.service import get_linked_user_ids
 from plantroom.buildings.visibility import select_visible_buildings
 from plantroom.companies.service import get_company_date
 from plantroom.core.clock import get_current_time
-from plantroom.core.records import apply_changes, get_record, require_version
+from plantroom.core.records import apply_changes, filter_changes, get_record, require_version
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.jobs.assignments import notify_assignees, record_assignments
 from plantroom.jobs.events import add_edit_event, record_job_event
@@ -35,12 +36,8 @@ async def validate_references(
     """Check the building, assignee and template that `values` names."""
     if building_id := values.get("building_id"):
         buildings = select_visible_buildings(actor)
-        if (await get_record(session, buildings, building_id, field="buildingId")).archived:
-            raise ApiError(
-                ErrorCode.BUILDING_ARCHIVED,
-                f"building {building_id} is archived",
-                fields={"buildingId": FieldErrorCode.ARCHIVED},
-            )
+        building = await get_record(session, buildings, building_id, field="buildingId")
+        require_unarchived(building, field="buildingId")
     if assignee_id := values.get("assignee_id"):
         user = await get_record(
             session, select_visible_users(actor), assignee_id, field="assigneeId"
@@ -89,9 +86,7 @@ async def update_job(session: AsyncSession, *, actor: Actor, job_id: UUID, body:
     job = await get_record(session, select_visible_jobs(actor), job_id)
     require_status(job, EDITABLE_STATUSES)
     require_version(job, body.version)
-    changes = {
-        name: value for name, value in body.get_changes().items() if getattr(job, name) != value
-    }
+    changes = filter_changes(job, body.get_changes())
     if not changes:
         return job
     if "building_id" in changes and job.building_locked:

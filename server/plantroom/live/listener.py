@@ -5,7 +5,9 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 
+from plantroom.core.database import CONNECTION_TIMEOUTS
 from plantroom.core.tenancy import REVISION_CHANNEL
 
 logger = logging.getLogger(__name__)
@@ -50,12 +52,8 @@ class RevisionListener:
     async def _listen_until_disconnected(self) -> None:
         # The connection only reads, so nothing but keepalives would notice a vanished server.
         async with await psycopg.AsyncConnection.connect(
-            self._database_url,
+            make_conninfo(self._database_url, **CONNECTION_TIMEOUTS),
             autocommit=True,
-            connect_timeout=10,
-            keepalives_idle=30,
-            keepalives_interval=10,
-            keepalives_count=3,
         ) as connection:
             await connection.execute(f"LISTEN {REVISION_CHANNEL}")
             # PostgreSQL keeps no notifications for a listener that was away.

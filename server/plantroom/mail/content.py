@@ -15,12 +15,12 @@ from plantroom.jobs.schemas import JobStatus
 from plantroom.mail.mailer import PdfAttachment
 from plantroom.mail.models import MailKind, QueuedMail
 from plantroom.mail.rendering import MailContent, format_date, format_money, format_time
-from plantroom.mail.service import get_property_manager_ids
 from plantroom.media.models import MediaFile
 from plantroom.media.storage import MediaStorage
 from plantroom.quotes.models import Quote
 from plantroom.quotes.schemas import QuoteStatus
 from plantroom.users.models import User
+from plantroom.users.queries import get_property_manager_ids
 from plantroom.users.schemas import STAFF_ROLES
 
 
@@ -90,7 +90,7 @@ async def _load_job_content(
             return None
         return _create_new_job_content(job, building, company)
 
-    if user.id not in await get_property_manager_ids(session, job=job):
+    if user.id not in await get_property_manager_ids(session, building_id=job.building_id):
         return None
     if mail.kind == MailKind.QUOTE_WAITING:
         return await _load_quote_content(session, job, building, mail=mail, company=company)

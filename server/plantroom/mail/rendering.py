@@ -1,11 +1,8 @@
 """Turns a mail's content into HTML and plain text in the company's language."""
 
-import tomllib
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
-from functools import cache
-from importlib.resources import files
 from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
@@ -13,6 +10,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from plantroom.companies.models import Company
 from plantroom.companies.schemas import Language
+from plantroom.core.texts import load_texts
 from plantroom.mail.mailer import PdfAttachment, RenderedMail
 from plantroom.mail.models import QueuedMail
 from plantroom.users.models import User
@@ -38,12 +36,6 @@ class MailContent:
     attachments: list[PdfAttachment] = field(default_factory=list)
 
 
-@cache
-def load_texts(language: Language) -> dict[str, dict[str, str]]:
-    path = files("plantroom.mail") / "locales" / f"{language}.toml"
-    return tomllib.loads(path.read_text(encoding="utf-8"))
-
-
 def format_date(value: date, company: Company) -> str:
     return dates.format_date(value, "long", locale=_LOCALE_BY_LANGUAGE[company.language])
 
@@ -64,7 +56,7 @@ def format_money(amount: Decimal, currency: str, company: Company) -> str:
 def render_mail(
     mail: QueuedMail, *, company: Company, user: User, content: MailContent
 ) -> RenderedMail:
-    texts = load_texts(company.language)
+    texts = load_texts("plantroom.mail", company.language)
     placeholders = {"company": company.name, "name": user.full_name} | content.placeholders
     sentences = {
         name: template.format_map(placeholders)

@@ -2,31 +2,14 @@
 
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
-from plantroom.buildings.models import BuildingLink, LinkKind
 from plantroom.jobs.models import Job
 from plantroom.mail.models import MailKind, QueuedMail
 from plantroom.quotes.models import Quote
 from plantroom.users.models import User
-from plantroom.users.schemas import Role
-
-
-async def get_property_manager_ids(session: AsyncSession, *, job: Job) -> list[UUID]:
-    statement = (
-        select(User.id)
-        .join(BuildingLink)
-        .where(
-            BuildingLink.company_id == job.company_id,
-            BuildingLink.building_id == job.building_id,
-            BuildingLink.kind == LinkKind.MANAGER,
-            User.role == Role.PROPERTY_MANAGER,
-            User.active,
-        )
-    )
-    return list(await session.exec(statement))
+from plantroom.users.queries import get_property_manager_ids
 
 
 def queue_account_mail(session: AsyncSession, *, kind: MailKind, user: User) -> None:
@@ -49,7 +32,7 @@ async def queue_quote_waiting_mail(session: AsyncSession, *, job: Job, quote: Qu
             job_id=job.id,
             details={"quote_id": str(quote.id), "quote_version": str(quote.version)},
         )
-        for user_id in await get_property_manager_ids(session, job=job)
+        for user_id in await get_property_manager_ids(session, building_id=job.building_id)
     )
 
 
@@ -62,5 +45,5 @@ async def queue_act_approved_mail(session: AsyncSession, *, job: Job, act: Act) 
             job_id=job.id,
             act_id=act.id,
         )
-        for user_id in await get_property_manager_ids(session, job=job)
+        for user_id in await get_property_manager_ids(session, building_id=job.building_id)
     )

@@ -4,6 +4,7 @@ from fastapi import Form, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
+from plantroom.core.downloads import describe_download
 from plantroom.core.routing import create_router
 from plantroom.dependencies import AnyActor, ReadSession, Storage, UnlockedWriteSession
 from plantroom.media import service
@@ -11,11 +12,6 @@ from plantroom.media.content import CONTENT_TYPE_BY_EXTENSION
 from plantroom.media.schemas import MediaKey, MediaRead
 
 router = create_router("media")
-
-_BINARY_CONTENT = {
-    content_type: {"schema": {"type": "string", "format": "binary"}}
-    for content_type in CONTENT_TYPE_BY_EXTENSION.values()
-}
 
 
 @router.post("/media")
@@ -32,9 +28,7 @@ async def upload_media(
     return MediaRead(remote_key=remote_key)
 
 
-@router.get(
-    "/media/{key}", response_class=StreamingResponse, responses={200: {"content": _BINARY_CONTENT}}
-)
+@router.get("/media/{key}", **describe_download(*CONTENT_TYPE_BY_EXTENSION.values()))
 async def download_media(
     actor: AnyActor, session: ReadSession, storage: Storage, key: MediaKey
 ) -> StreamingResponse:

@@ -2,16 +2,18 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from decimal import Decimal
 from itertools import pairwise
 from statistics import median
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
 from pydantic import BaseModel
 
 from plantroom import limits
 from plantroom.buildings.schemas import MonthlyUseRead
+from plantroom.core.clock import convert_to_utc
 
 _MONTH_COUNT = 6
 _USUAL_INTERVAL_COUNT = 6
@@ -54,12 +56,6 @@ def calculate_usual_daily_use(samples: Sequence[Sample]) -> Decimal | None:
     return round(median(rates[-_USUAL_INTERVAL_COUNT:]), limits.MAX_READING_DECIMAL_PLACES)
 
 
-def _add_months(day: date, month_count: int) -> date:
-    """Return the first day of the month that is `month_count` months after that of `day`."""
-    year, month_index = divmod(day.year * 12 + day.month - 1 + month_count, 12)
-    return date(year, month_index + 1, 1)
-
-
 def calculate_monthly_use(samples: Sequence[Sample], *, time_zone: str) -> list[MonthlyUseRead]:
     """Spread each interval evenly over its time, and sum the months up to the newest sample."""
     intervals = list(_list_intervals(samples))
@@ -67,8 +63,10 @@ def calculate_monthly_use(samples: Sequence[Sample], *, time_zone: str) -> list[
         return []
     zone = ZoneInfo(time_zone)
     last_day = intervals[-1].end.astimezone(zone).date()
-    months = [_add_months(last_day, offset) for offset in range(1 - _MONTH_COUNT, 2)]
-    boundaries = [datetime.combine(month, time(), zone).astimezone(UTC) for month in months]
+    months = [
+        last_day + relativedelta(months=offset, day=1) for offset in range(1 - _MONTH_COUNT, 2)
+    ]
+    boundaries = [convert_to_utc(month, time.min, zone) for month in months]
     monthly_use = []
     for month, (start, end) in zip(months, pairwise(boundaries), strict=False):
         shares = [

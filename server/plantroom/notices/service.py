@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, delete, not_, select, update
+from sqlmodel import col, delete, not_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.acts.models import Act
@@ -11,13 +11,6 @@ from plantroom.buildings.models import Building
 from plantroom.jobs.models import Job
 from plantroom.notices.models import Notice
 from plantroom.notices.schemas import NoticeKind, NoticeSelection
-from plantroom.users.models import User
-from plantroom.users.schemas import MANAGER_ROLES
-
-
-async def get_manager_ids(session: AsyncSession) -> list[UUID]:
-    statement = select(User.id).where(col(User.role).in_(MANAGER_ROLES), User.active)
-    return list(await session.exec(statement))
 
 
 def add_notices(

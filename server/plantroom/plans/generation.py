@@ -6,6 +6,7 @@ from datetime import date, time, timedelta
 from itertools import count
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlmodel import col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,15 +16,14 @@ from plantroom import limits
 from plantroom.auth.actor import Actor
 from plantroom.buildings.models import Building
 from plantroom.companies.models import Company
-from plantroom.core.clock import get_current_time, get_local_date
+from plantroom.core.clock import convert_to_utc, get_current_time, get_local_date
 from plantroom.jobs.assignments import store_assignments
 from plantroom.jobs.events import add_job_event
 from plantroom.jobs.models import Job
 from plantroom.jobs.planning import get_next_job_number
 from plantroom.jobs.schemas import JobEventKind, JobStatus, JobType
 from plantroom.plans.models import RecurringJobPlan
-from plantroom.plans.recurrence import calculate_occurrence_time
-from plantroom.users.service import get_active_staff_ids
+from plantroom.users.queries import get_staff_ids
 
 # The fields that a job copies from its plan
 COPIED_FIELDS = {
@@ -45,7 +45,7 @@ class PlanningWindow:
     last_date: date
 
     def get_timing_fields(self, day: date, local_time: time) -> dict[str, Any]:
-        agreed_time = calculate_occurrence_time(day, local_time, time_zone=self.time_zone)
+        agreed_time = convert_to_utc(day, local_time, ZoneInfo(self.time_zone))
         return {"occurrence_date": day, "agreed_time": agreed_time, "deadline": day}
 
 
@@ -101,7 +101,7 @@ async def create_due_jobs(
         statement = statement.where(col(RecurringJobPlan.id).in_(plan_ids))
     plans = (await session.exec(statement)).all()
     occurrences = await _find_missing_occurrences(session, plans=plans, window=window)
-    staff_ids = await get_active_staff_ids(session)
+    staff_ids = await get_staff_ids(session)
     numbers = count(await get_next_job_number(session, company_id=company_id))
 
     jobs = []

@@ -2,10 +2,9 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time
+from datetime import date
 from enum import StrEnum
 from itertools import count, takewhile
-from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
@@ -41,8 +40,3 @@ class Recurrence:
     def list_dates(self, first_date: date, last_date: date) -> list[date]:
         """Both bounds are inclusive."""
         return list(takewhile(lambda day: day <= last_date, self._iterate_dates(first_date)))
-
-
-def calculate_occurrence_time(day: date, local_time: time, *, time_zone: str) -> datetime:
-    """A `local_time` that a clock change skips moves forward; a repeated one is the first."""
-    return datetime.combine(day, local_time, ZoneInfo(time_zone)).astimezone(UTC)

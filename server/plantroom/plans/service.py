@@ -4,9 +4,15 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
+from plantroom.buildings.rules import require_unarchived
 from plantroom.buildings.visibility import select_visible_buildings
-from plantroom.core.records import apply_changes, get_record, get_records, require_version
-from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
+from plantroom.core.records import (
+    apply_changes,
+    filter_changes,
+    get_record,
+    get_records,
+    require_version,
+)
 from plantroom.jobs.assignments import notify_assignees
 from plantroom.jobs.planning import validate_references
 from plantroom.notices.schemas import NoticeKind
@@ -31,12 +37,8 @@ async def create_plans(
     buildings = await get_records(
         session, select_visible_buildings(actor), body.building_ids, field="buildingIds"
     )
-    if archived_ids := [building.id for building in buildings if building.archived]:
-        raise ApiError(
-            ErrorCode.BUILDING_ARCHIVED,
-            f"building {archived_ids[0]} is archived",
-            fields={"buildingIds": FieldErrorCode.ARCHIVED},
-        )
+    for building in buildings:
+        require_unarchived(building, field="buildingIds")
     values = body.model_dump(exclude={"building_ids"})
     await validate_references(session, actor=actor, values=values)
 
@@ -59,9 +61,7 @@ async def update_plan(
 ) -> RecurringJobPlan:
     plan = await get_record(session, select_visible_plans(actor), plan_id)
     require_version(plan, body.version)
-    changes = {
-        name: value for name, value in body.get_changes().items() if getattr(plan, name) != value
-    }
+    changes = filter_changes(plan, body.get_changes())
     await validate_references(session, actor=actor, values=changes)
     if apply_changes(plan, changes):
         await update_unstarted_jobs(session, actor=actor, plan=plan, changed_fields=changes)

@@ -15,7 +15,7 @@ from plantroom.jobs.models import Job
 from plantroom.jobs.schemas import JobEventKind, JobStatus
 from plantroom.jobs.seasons import calculate_season_deadline
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import create_notices, get_manager_ids
+from plantroom.notices.service import create_notices
 from plantroom.quotes.models import Quote
 from plantroom.quotes.rules import (
     is_same_decision,
@@ -25,6 +25,7 @@ from plantroom.quotes.rules import (
 )
 from plantroom.quotes.schemas import QuoteDecisionCreate, QuoteStatus
 from plantroom.quotes.service import get_quote_with_job
+from plantroom.users.queries import get_manager_ids
 
 
 async def _validate_work_time(

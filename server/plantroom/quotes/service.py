@@ -13,13 +13,14 @@ from plantroom.jobs.events import record_job_event
 from plantroom.jobs.models import Job
 from plantroom.jobs.schemas import JobEventKind, JobStatus
 from plantroom.jobs.visibility import select_visible_jobs
-from plantroom.mail.service import get_property_manager_ids, queue_quote_waiting_mail
+from plantroom.mail.service import queue_quote_waiting_mail
 from plantroom.notices.schemas import NoticeKind
 from plantroom.notices.service import create_notices
 from plantroom.quotes.models import Quote
 from plantroom.quotes.rules import require_pending, require_quotable
 from plantroom.quotes.schemas import QuoteCreate, QuoteStatus, QuoteUpdate
 from plantroom.quotes.visibility import select_visible_quotes
+from plantroom.users.queries import get_property_manager_ids
 
 
 async def get_quote_with_job(
@@ -36,7 +37,7 @@ async def _offer_quote(
         session,
         kind=NoticeKind.QUOTE_WAITING,
         actor=actor,
-        recipient_ids=await get_property_manager_ids(session, job=job),
+        recipient_ids=await get_property_manager_ids(session, building_id=job.building_id),
         job=job,
     )
     await queue_quote_waiting_mail(session, job=job, quote=quote)

@@ -13,16 +13,14 @@ from plantroom.acts.models import Act
 from plantroom.auth.actor import Actor
 from plantroom.buildings.models import Building
 from plantroom.companies.models import Company
+from plantroom.core.texts import load_texts
 from plantroom.media.models import MediaFile
 from plantroom.media.storage import MediaStorage
 from plantroom.reports.file_names import ActFileNames
 from plantroom.reports.queries import fetch_rows, get_company_month, select_approved_act_files
-from plantroom.reports.texts import load_texts
 from plantroom.reports.zip_stream import ZipStream
 
 logger = logging.getLogger(__name__)
-
-ZIP_CONTENT_TYPE = "application/zip"
 
 
 @dataclass(frozen=True)
@@ -76,5 +74,5 @@ async def export_acts(
         (_ActFile(*row) for row in rows),
         storage=storage,
         time_zone=month.time_zone,
-        missing_text=load_texts(company.language)["archive"]["missing_pdf"],
+        missing_text=load_texts("plantroom.reports", company.language)["archive"]["missing_pdf"],
     )

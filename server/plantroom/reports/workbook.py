@@ -21,10 +21,10 @@ from plantroom.auth.actor import Actor
 from plantroom.companies.models import Company
 from plantroom.core.database import create_session
 from plantroom.core.tenancy import enter_company
+from plantroom.core.texts import Texts, load_texts
 from plantroom.reports import tables
 from plantroom.reports.queries import IS_APPROVED, fetch_rows, get_company_month
 from plantroom.reports.tables import Field
-from plantroom.reports.texts import Texts, load_texts
 from plantroom.reports.xlsx_stream import CellValue, Column, XlsxStream
 
 BATCH_SIZE = 100
@@ -118,7 +118,7 @@ async def export_workbook(
     )
     return _stream_tables(
         XlsxStream(month.time_zone),
-        load_texts(company.language),
+        load_texts("plantroom.reports", company.language),
         {
             "visits": (visit_fields, _iterate_batches(visit_rows)),
             "materials": ([*tables.ACT_FIELDS, *tables.MATERIAL_FIELDS], materials),

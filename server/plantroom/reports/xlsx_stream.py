@@ -19,7 +19,6 @@ from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from plantroom.reports.zip_stream import ZipStream
 
-XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 MAX_SHEET_ROWS = 1_048_576
 
 _TEMPLATE_BY_PART = {

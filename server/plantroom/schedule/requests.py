@@ -7,7 +7,7 @@ from plantroom.core.clock import get_current_time
 from plantroom.core.records import get_record, has_rows
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import add_notices, get_manager_ids
+from plantroom.notices.service import add_notices
 from plantroom.schedule.models import ScheduleRequest, Shift
 from plantroom.schedule.planner import create_shifts, get_company_zone
 from plantroom.schedule.rules import Interval, calculate_days_interval, list_days
@@ -26,6 +26,7 @@ from plantroom.schedule.visibility import (
     select_visible_schedule_requests,
 )
 from plantroom.sync.removals import add_removal
+from plantroom.users.queries import get_manager_ids
 
 
 def _require_pending(request: ScheduleRequest) -> None:

@@ -1,9 +1,11 @@
 """Conversions between the company's calendar and instants."""
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import Self
 from zoneinfo import ZoneInfo
+
+from plantroom.core.clock import convert_to_utc
 
 ONE_DAY = timedelta(days=1)
 
@@ -19,14 +21,10 @@ class Interval:
         return self.start < other.end and other.start < self.end
 
 
-def _calculate_instant(day: date, local_time: time, zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, local_time, zone).astimezone(UTC)
-
-
 def calculate_days_interval(*, first_day: date, last_day: date, zone: ZoneInfo) -> Interval:
     return Interval(
-        _calculate_instant(first_day, time.min, zone),
-        _calculate_instant(last_day + ONE_DAY, time.min, zone),
+        convert_to_utc(first_day, time.min, zone),
+        convert_to_utc(last_day + ONE_DAY, time.min, zone),
     )
 
 
@@ -38,8 +36,8 @@ def calculate_shift_interval(
     local_end = datetime.combine(day, end_time, tzinfo=None)
     if local_end <= local_start:
         local_end += ONE_DAY
-    start = _calculate_instant(day, start_time, zone)
-    end = _calculate_instant(local_end.date(), end_time, zone)
+    start = convert_to_utc(day, start_time, zone)
+    end = convert_to_utc(local_end.date(), end_time, zone)
     # A start in the hour that daylight saving skips moves forward, possibly past the end.
     return Interval(start, end if end > start else start + (local_end - local_start))
 

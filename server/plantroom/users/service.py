@@ -2,7 +2,6 @@ from uuid import UUID
 
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
@@ -17,13 +16,8 @@ from plantroom.mail.service import queue_account_mail
 from plantroom.notices.service import delete_notices
 from plantroom.sync.removals import add_removal
 from plantroom.users.models import User
-from plantroom.users.schemas import MANAGER_ROLES, STAFF_ROLES, Role, UserCreate, UserUpdate
+from plantroom.users.schemas import MANAGER_ROLES, Role, UserCreate, UserUpdate
 from plantroom.users.visibility import select_visible_users
-
-
-async def get_active_staff_ids(session: AsyncSession) -> set[UUID]:
-    statement = select(User.id).where(col(User.role).in_(STAFF_ROLES), User.active)
-    return set(await session.exec(statement))
 
 
 async def save_user(session: AsyncSession, user: User) -> None:

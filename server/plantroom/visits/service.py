@@ -19,7 +19,8 @@ from plantroom.jobs.visibility import select_ever_assigned_jobs, select_visible_
 from plantroom.media.content import run_image_task
 from plantroom.media.service import require_attachable_media
 from plantroom.notices.schemas import NoticeKind
-from plantroom.notices.service import create_notices, get_manager_ids
+from plantroom.notices.service import create_notices
+from plantroom.users.queries import get_manager_ids
 from plantroom.visits.models import Answer, Material, Visit, VisitPhoto
 from plantroom.visits.rules import decode_signature, detect_conflict, format_act_number
 from plantroom.visits.schemas import AnswerResult, ClientVisitRead, VisitCreate, VisitRead

@@ -6,9 +6,10 @@ from datetime import timedelta
 from sqlalchemy import func, select
 
 from plantroom.mail.delivery import send_queued_mail
+from plantroom.media.cleanup import remove_unreferenced_media
 from plantroom.plans.task import create_recurring_jobs
 from plantroom.worker.broker import purge_consumed_messages
-from plantroom.worker.cleanup import purge_expired_rows, remove_unreferenced_media
+from plantroom.worker.cleanup import purge_expired_rows
 from plantroom.worker.context import WorkerContext
 
 Task = Callable[[WorkerContext], Awaitable[None]]

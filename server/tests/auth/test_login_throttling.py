@@ -6,7 +6,7 @@ import time_machine
 from sqlalchemy import text
 
 from plantroom import limits
-from tests.support.api import PASSWORD, get_body, get_error, run_concurrently
+from tests.support.api import PASSWORD, get_body, get_error, log_in, run_concurrently
 from tests.support.workspace import create_email
 
 MAX_ATTEMPTS = limits.MAX_LOGIN_ATTEMPTS_PER_ACCOUNT
@@ -17,10 +17,6 @@ def _clear_attempt_counters(engine):
     """Every test of a process signs in from the same address."""
     with engine.begin() as connection:
         connection.execute(text("DELETE FROM attempt_counters"))
-
-
-def log_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def fail_logins(client, email, attempt_count=MAX_ATTEMPTS):

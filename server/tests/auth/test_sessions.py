@@ -2,11 +2,7 @@ from sqlalchemy import text
 
 from plantroom import limits
 from plantroom.auth.passwords import verify_password
-from tests.support.api import PASSWORD, ApiUser, get_body, get_error
-
-
-def log_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.api import PASSWORD, ApiUser, get_body, get_error, log_in
 
 
 def refresh_tokens(client, tokens):

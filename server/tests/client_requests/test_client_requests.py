@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.api import get_body, get_error
 from tests.support.cache import download_records, get_notice_kinds
-from tests.support.files import create_image
+from tests.support.visits import upload_photo
 
 
 @pytest.fixture
@@ -13,10 +13,6 @@ def building(workspace, property_manager):
 def post_request(user, building, **fields):
     body = {"buildingId": building["id"], "title": "No hot water", "description": "Since Monday"}
     return user.post("/client-requests", body | fields)
-
-
-def upload_photo(user):
-    return get_body(user.upload(create_image())) | {"takenAt": "2027-01-04T08:00:00Z"}
 
 
 def test_request_reaches_managers_as_a_draft(manager, property_manager, building):

@@ -25,7 +25,9 @@ def create_job(workspace, technician, building):
 @pytest.mark.parametrize(
     "path", ["/acts", "/buildings/{id}", "/buildings/{id}/history", "/buildings/{id}/book"]
 )
-def test_reading_a_longer_history(client, workspace, admin, technician, building, create_job, path):
+def test_read_queries_do_not_grow_with_the_history(
+    client, workspace, admin, technician, building, create_job, path
+):
     def count_after_visits(visit_count):
         for _ in range(visit_count):
             rows = create_visit_rows(technician, building, 1)
@@ -35,7 +37,7 @@ def test_reading_a_longer_history(client, workspace, admin, technician, building
     assert count_after_visits(1) == count_after_visits(3)
 
 
-def test_submitting_a_longer_visit(client, technician, building, create_job):
+def test_submission_queries_do_not_grow_with_the_visit(client, technician, building, create_job):
     def count_with_rows(row_count):
         rows = create_visit_rows(technician, building, row_count)
         body = create_visit_body(technician, create_job(), **rows)
@@ -44,7 +46,7 @@ def test_submitting_a_longer_visit(client, technician, building, create_job):
     assert count_with_rows(1) == count_with_rows(6)
 
 
-def test_reading_a_longer_visit(client, technician, building, create_job):
+def test_read_queries_do_not_grow_with_the_visit(client, technician, building, create_job):
     def count_with_rows(row_count):
         rows = create_visit_rows(technician, building, row_count)
         act = submit_visit(technician, create_job(), **rows)
@@ -53,7 +55,7 @@ def test_reading_a_longer_visit(client, technician, building, create_job):
     assert count_with_rows(1) == count_with_rows(6)
 
 
-def test_approving_a_visit_to_more_equipment(client, workspace, technician):
+def test_approval_queries_do_not_grow_with_the_equipment(client, workspace, technician):
     def count_with_units(unit_count):
         building = workspace.create_building(
             equipment=[{"kind": "pump", "label": "P"}] * unit_count
@@ -68,7 +70,7 @@ def test_approving_a_visit_to_more_equipment(client, workspace, technician):
     assert count_with_units(1) == count_with_units(6)
 
 
-def test_editing_more_equipment(client, workspace):
+def test_edit_queries_do_not_grow_with_the_equipment(client, workspace):
     def count_with_units(unit_count):
         building = workspace.create_building(
             equipment=[{"kind": "pump", "label": "P"}] * unit_count
@@ -84,7 +86,7 @@ def test_editing_more_equipment(client, workspace):
     assert count_with_units(2) == count_with_units(8)
 
 
-def test_renaming_a_building_with_more_started_jobs(
+def test_rename_queries_do_not_grow_with_the_started_jobs(
     client, workspace, technician, building, create_job
 ):
     def count_after_starts(job_count):

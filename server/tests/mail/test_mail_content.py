@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from plantroom.companies.schemas import Language
-from plantroom.mail.rendering import load_texts
+from plantroom.core.texts import load_texts
 from tests.support.api import get_body
 from tests.support.quotes import post_decision, post_quote
 from tests.support.visits import submit_visit
@@ -40,7 +40,9 @@ def test_language_has_every_text(language):
     def get_keys(texts):
         return {section: set(entries) for section, entries in texts.items()}
 
-    assert get_keys(load_texts(language)) == get_keys(load_texts(Language.EN))
+    assert get_keys(load_texts("plantroom.mail", language)) == get_keys(
+        load_texts("plantroom.mail", Language.EN)
+    )
 
 
 def test_user_text_is_literal(workspace, technician, mailbox):

@@ -1,9 +1,11 @@
 from datetime import date, time
+from zoneinfo import ZoneInfo
 
 import pytest
 
+from plantroom.core.clock import convert_to_utc
 from plantroom.plans.propagation import match_dates
-from plantroom.plans.recurrence import Recurrence, calculate_occurrence_time
+from plantroom.plans.recurrence import Recurrence
 
 
 @pytest.mark.parametrize(
@@ -34,7 +36,7 @@ def test_dates_are_counted_from_the_start_date(start_date, count, unit, expected
     ids=["standard time", "summer time", "skipped hour", "repeated hour"],
 )
 def test_occurrence_follows_the_local_clock(day, local_time, expected_time):
-    occurrence_time = calculate_occurrence_time(day, local_time, time_zone="Europe/Tallinn")
+    occurrence_time = convert_to_utc(day, local_time, ZoneInfo("Europe/Tallinn"))
 
     assert occurrence_time.isoformat() == expected_time
 

@@ -12,10 +12,10 @@ from plantroom.auth.actor import authenticate_actor
 from plantroom.buildings.schemas import EquipmentKind
 from plantroom.companies.schemas import Language
 from plantroom.core.database import create_session
+from plantroom.core.texts import load_texts
 from plantroom.jobs.schemas import JobStatus, JobType
 from plantroom.quotes.schemas import QuoteStatus
 from plantroom.reports import workbook, xlsx_stream
-from plantroom.reports.texts import load_texts
 from plantroom.reports.xlsx_stream import CellStyle, Column, XlsxStream
 from tests.support.visits import create_answer
 from tests.support.workspace import create_workspace
@@ -175,8 +175,10 @@ def test_full_sheet_continues_on_the_next(monkeypatch):
 
 @pytest.mark.parametrize("language", Language)
 def test_language_has_every_text(language):
-    texts = load_texts(language)
-    expected_keys = {name: set(section) for name, section in load_texts(Language.EN).items()} | {
+    texts = load_texts("plantroom.reports", language)
+    expected_keys = {
+        name: set(section) for name, section in load_texts("plantroom.reports", Language.EN).items()
+    } | {
         "act_status": set(ActStatus),
         "equipment_kind": set(EquipmentKind),
         "job_status": set(JobStatus),

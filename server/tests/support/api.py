@@ -18,6 +18,10 @@ def get_ids(records):
     return [record["id"] for record in records]
 
 
+def log_in(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
 def run_concurrently(*functions):
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(lambda function: function(), functions))
@@ -32,8 +36,7 @@ class ApiUser:
         self.log_in(password)
 
     def log_in(self, password=PASSWORD):
-        credentials = {"email": self.email, "password": password}
-        self.tokens = get_body(self.client.post("/auth/login", json=credentials))
+        self.tokens = get_body(log_in(self.client, self.email, password))
         self.id = self.tokens["userId"]
 
     def send_request(self, method, path, *, idempotency_key=None, **options):

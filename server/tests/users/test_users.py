@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from plantroom import limits
-from tests.support.api import PASSWORD, ApiUser, get_body, get_error, run_concurrently
+from tests.support.api import PASSWORD, ApiUser, get_body, get_error, log_in, run_concurrently
 from tests.support.cache import create_synced_cache, download_records
 from tests.support.workspace import create_email
 
@@ -15,10 +15,6 @@ def create_user(admin, **fields):
 
 def update_user(admin, user, **fields):
     return admin.patch(f"/users/{user.id}", {"version": 1} | fields)
-
-
-def log_in(client, user, password=PASSWORD):
-    return client.post("/auth/login", json={"email": user.email, "password": password})
 
 
 def test_email_is_stored_trimmed_and_in_lower_case(admin):
@@ -105,13 +101,13 @@ def test_one_of_two_admins_who_resign_concurrently_stays(workspace, admin):
 def test_disabled_user_cannot_sign_in(client, admin, technician):
     get_body(update_user(admin, technician, active=False))
 
-    assert get_error(log_in(client, technician)) == (403, "disabled")
+    assert get_error(log_in(client, technician.email)) == (403, "disabled")
 
 
 def test_wrong_password_does_not_reveal_a_disabled_account(client, admin, technician):
     get_body(update_user(admin, technician, active=False))
 
-    assert get_error(log_in(client, technician, "wrong")) == (401, "bad_credentials")
+    assert get_error(log_in(client, technician.email, "wrong")) == (401, "bad_credentials")
 
 
 def test_enabling_a_user_does_not_restore_their_sessions(admin, technician):
@@ -144,7 +140,9 @@ def test_client_receives_no_email_of_staff(admin, property_manager):
 def test_set_password_replaces_the_old_one(client, admin, technician):
     get_body(admin.post(f"/users/{technician.id}/password", {"password": "new-password"}))
 
-    responses = [log_in(client, technician, password) for password in (PASSWORD, "new-password")]
+    responses = [
+        log_in(client, technician.email, password) for password in (PASSWORD, "new-password")
+    ]
 
     assert [response.status_code for response in responses] == [401, 200]
 

@@ -5,8 +5,9 @@ import pytest
 from celery import Celery
 from sqlalchemy import text
 
+from plantroom.media.cleanup import remove_unreferenced_media
 from plantroom.worker.broker import configure_database_broker, purge_consumed_messages
-from plantroom.worker.cleanup import purge_expired_rows, remove_unreferenced_media
+from plantroom.worker.cleanup import purge_expired_rows
 from plantroom.worker.tasks import run_exclusively
 from tests.support.api import get_body
 from tests.support.processes import wait_until
