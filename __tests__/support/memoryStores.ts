@@ -55,6 +55,7 @@ export function createMemoryFileStore(
         .filter(path => path.startsWith(`${directoryPath}/`))
         .map(path => ({ name: path.split('/').pop(), modifiedAt: new Date() })),
     ),
+    getByteCount: jest.fn(async path => Buffer.byteLength(readContent(path))),
     readBase64: jest.fn(async path =>
       Buffer.from(readContent(path)).toString('base64'),
     ),

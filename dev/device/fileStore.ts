@@ -58,6 +58,7 @@ export function createFileStore(store: indexedDb.UseStore): FileStore {
           modifiedAt: new Date(file.lastModified),
         }));
     },
+    getByteCount: async path => (await readFile(path)).size,
     async readBase64(path) {
       const dataUri = await readDataUri(await readFile(path));
       return dataUri.slice(dataUri.indexOf(',') + 1);

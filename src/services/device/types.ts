@@ -49,6 +49,7 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** Returns an empty list for an absent directory. */
   list(directoryPath: string): Promise<StoredFileInfo[]>;
+  getByteCount(path: string): Promise<number>;
   readBase64(path: string): Promise<string>;
   /** Returns a URI that `Image` can display. */
   getUri(path: string): Promise<string>;

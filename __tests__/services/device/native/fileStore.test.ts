@@ -95,3 +95,9 @@ test('appendToFormData appends the part that the native upload reads', async () 
     type: 'image/jpeg',
   });
 });
+
+test('getByteCount returns the size of a stored file', async () => {
+  await storeFile('a.pdf', '12345');
+
+  expect(await fileStore.getByteCount('a.pdf')).toBe(5);
+});

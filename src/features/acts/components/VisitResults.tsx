@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AnswerGroups, MaterialList } from '@/features/visits';
 import type { Visit } from '@/services/api/types';
-import { Card, SectionHeader, Text } from '@/shared/components';
+import { DetailRow, RowGroup, SectionHeader } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
-import { useTheme } from '@/theme';
 
 export function VisitResults({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
   const format = useFormat();
   const { act, materials } = visit;
   const details = [
@@ -28,14 +25,11 @@ export function VisitResults({ visit }: { visit: Visit }) {
 
   return (
     <>
-      <Card style={tw`gap-2.5`}>
-        {details.map(({ label, value }) => (
-          <View key={label}>
-            <Text variant="secondary">{label}</Text>
-            <Text>{value}</Text>
-          </View>
+      <RowGroup>
+        {details.map(detail => (
+          <DetailRow key={detail.label} {...detail} />
         ))}
-      </Card>
+      </RowGroup>
       <AnswerGroups answers={visit.answers} />
       {materials.length > 0 && (
         <>

@@ -82,7 +82,8 @@ export function useActDecision(act: ActListing) {
 
     handleSheetClose(): void {
       sheet.close();
-      form.reset();
+      // The reason stays, because a stray tap beside the sheet closes it too.
+      form.clearErrors();
       if (isSubmittedRef.current) {
         isSubmittedRef.current = false;
         leaveScreen();

@@ -1,10 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { limits } from '@/services/api/generated/limits';
 import type { LastReading, ReadingWarning } from '@/services/api/types';
 import { trimFractionZeros } from '@/shared/utils';
 
 const HIGH_USE_FACTOR = 2;
-const DAILY_USE_DECIMAL_PLACES = 6;
+// The server validates a warning's values as readings.
+const MAX_DAILY_USE = 10 ** limits.maxIntegerDigits - 1;
 
 export interface ReadingItem {
   unit: string | null;
@@ -58,7 +60,9 @@ function findMeterWarning(
     (now.getTime() - Date.parse(readAt)) / millisecondsInDay,
   );
   // Rounding removes the binary error of the subtraction before the comparison.
-  const dailyUse = (use / dayCount).toFixed(DAILY_USE_DECIMAL_PLACES);
+  const dailyUse = Math.min(use / dayCount, MAX_DAILY_USE).toFixed(
+    limits.maxReadingDecimalPlaces,
+  );
   return usualDailyUse !== null &&
     Number(dailyUse) > HIGH_USE_FACTOR * Number(usualDailyUse)
     ? {

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SignedVisitPill } from '@/features/visits';
 import type { VisitDraft } from '@/services/drafts/types';
-import { ListRow, RowGroup } from '@/shared/components';
+import { ListRow, PillRow, RowGroup } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
 
@@ -21,8 +22,18 @@ export function DraftRow({ draft }: { draft: VisitDraft }) {
             time: format.formatDateTime(draft.startedAt),
           }),
         )}
-        onPress={() => navigation.navigate('Checklist', { visitId: draft.id })}
-      />
+        onPress={() =>
+          navigation.navigate(draft.signature ? 'Act' : 'Checklist', {
+            visitId: draft.id,
+          })
+        }
+      >
+        {draft.signature && (
+          <PillRow>
+            <SignedVisitPill />
+          </PillRow>
+        )}
+      </ListRow>
     </RowGroup>
   );
 }

@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { getErrorCodeMessage, getRefusalMessage } from '@/features/workspace';
 import type { OutboxItem } from '@/services/outbox/types';
 import { useObservable } from '@/services/runtime/useObservable';
-import { useSyncStatus, useWorkspace } from '@/services/workspace/hooks';
+import {
+  useSyncStatus,
+  useVisitDrafts,
+  useWorkspace,
+} from '@/services/workspace/hooks';
 import {
   Card,
   IconTile,
@@ -61,13 +65,22 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
   const state = isSending ? 'sending' : item.state;
   const isVisit = item.label.action === 'closeVisit';
   const RefusalActions = isVisit ? RefusedVisitActions : RefusedWriteDetails;
+  const hasDraft = useVisitDrafts().has(item.id);
+  // A refused item has buttons of its own.
+  const visitScreen = (
+    {
+      sent: 'ActReview',
+      queued: hasDraft ? 'Act' : null,
+      failed: null,
+    } as const
+  )[item.state];
 
   return (
     <Card
       hasError={state === 'failed'}
       onPress={
-        isVisit && state === 'sent'
-          ? () => navigation.navigate('ActReview', { visitId: item.id })
+        isVisit && visitScreen
+          ? () => navigation.navigate(visitScreen, { visitId: item.id })
           : undefined
       }
       style={tw`gap-2.5`}

@@ -1,28 +1,37 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSharePdf } from '@/features/media';
 import { useCorrectVisit } from '@/features/visits';
 import type { OutboxItem } from '@/services/outbox/types';
-import { useVisitDrafts } from '@/services/workspace/hooks';
 import { Button, ButtonRow } from '@/shared/components';
 
 import { useRefusedItemActions } from '../hooks/useRefusedItemActions';
 
-/** Offers no Discard, because the phone has the only copy of a signed visit. */
+/**
+ * The phone has the only copy of a signed visit, so Discard appears only for
+ * one that cannot be corrected, and only after Share PDF.
+ */
 export function RefusedVisitActions({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
   const sharePdf = useSharePdf();
-  const correctVisit = useCorrectVisit();
-  const hasDraft = useVisitDrafts().has(item.id);
-  const { retryItem } = useRefusedItemActions(item.id);
+  const correctVisit = useCorrectVisit(item.id);
+  const { retryItem, confirmDiscard } = useRefusedItemActions(item);
+  const [hasShared, setHasShared] = useState(false);
   const pdfKey = item.mediaKeys[item.mediaKeys.length - 1];
+
+  async function shareAct(remoteKey: string): Promise<void> {
+    await sharePdf(remoteKey, item.label.subject);
+    setHasShared(true);
+  }
+
   return (
     <>
-      {hasDraft && (
+      {correctVisit && (
         <Button
           label={t('visits.correct')}
           icon="pencil-outline"
-          onPress={() => correctVisit(item.id)}
+          onPress={correctVisit}
         />
       )}
       <ButtonRow>
@@ -30,7 +39,7 @@ export function RefusedVisitActions({ item }: { item: OutboxItem }) {
           <Button
             label={t('media.sharePdf')}
             variant="secondary"
-            onPress={() => sharePdf(pdfKey, item.label.subject)}
+            onPress={() => shareAct(pdfKey)}
           />
         )}
         <Button
@@ -39,6 +48,13 @@ export function RefusedVisitActions({ item }: { item: OutboxItem }) {
           onPress={retryItem}
         />
       </ButtonRow>
+      {!correctVisit && hasShared && (
+        <Button
+          label={t('uploads.discard')}
+          variant="danger"
+          onPress={confirmDiscard}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { listEnteredValues } from '../utils/enteredValues';
 export function RefusedWriteDetails({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { retryItem, confirmDiscard } = useRefusedItemActions(item.id);
+  const { retryItem, confirmDiscard } = useRefusedItemActions(item);
   const photoKeys = item.mediaKeys.filter(key => key.endsWith('.jpg'));
   return (
     <>

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/features/workspace';
+import type { OutboxItem } from '@/services/outbox/types';
 import { useWorkspace } from '@/services/workspace/hooks';
 import { useConfirm, useToast } from '@/shared/components';
 
 /** Both actions report through a toast, because they remove the item's row. */
-export function useRefusedItemActions(itemId: string) {
+export function useRefusedItemActions({ id: itemId, label }: OutboxItem) {
   const { t } = useTranslation();
-  const { outbox } = useWorkspace();
+  const { drafts, outbox } = useWorkspace();
   const confirm = useConfirm();
   const showToast = useToast();
 
@@ -32,12 +33,18 @@ export function useRefusedItemActions(itemId: string) {
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('uploads.discardConfirmation.title'),
-      message: t('uploads.discardConfirmation.message'),
+      message: t(
+        label.action === 'closeVisit'
+          ? 'uploads.discardConfirmation.visitMessage'
+          : 'uploads.discardConfirmation.message',
+      ),
       confirmLabel: t('uploads.discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
       await outbox.discardFailedItem(itemId);
+      // A visit's draft would otherwise count as open again.
+      await drafts.remove(itemId);
       showToast(t('uploads.discarded'));
     }
   }

@@ -5,15 +5,15 @@ import { View } from 'react-native';
 
 import { findOpenFault, OpenFaultNote } from '@/features/faults';
 import { PhotoGrid } from '@/features/media';
-import { limits } from '@/services/api/generated/limits';
 import type { DraftAnswer } from '@/services/drafts/types';
-import { Card, IconButton, Input, Text, TextButton } from '@/shared/components';
+import { Card, Text, TextButton } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
 import { useEditDraft } from '../hooks/useEditDraft';
 import { isAnswerComplete } from '../utils/checklist';
-import { removePhoto, sanitizeText, updateAnswer } from '../utils/draftChanges';
+import { removePhoto, updateAnswer } from '../utils/draftChanges';
+import { CommentInput } from './CommentInput';
 import { ReadingInput } from './ReadingInput';
 import { ResultButtons } from './ResultButtons';
 
@@ -91,24 +91,15 @@ export const AnswerCard = memo(function AnswerCardContent({
         />
       )}
       {showsComment && (
-        <Input
+        <CommentInput
           key={`comment-${answerIndex}`}
-          label={t('visits.checklist.commentLabel', { item: answer.text })}
-          placeholder={t('visits.checklist.commentPlaceholder')}
-          value={answer.comment}
-          maxLength={limits.maxCommentLength}
-          multiline
-          isCompact
+          visitId={visitId}
+          answerIndex={answerIndex}
+          answer={answer}
           autoFocus={isCommenting}
           onFocus={() => setIsCommenting(true)}
-          onChangeText={text => changeAnswer({ comment: sanitizeText(text) })}
-          trailing={
-            <IconButton
-              icon="camera-plus-outline"
-              label={t('media.addPhoto')}
-              onPress={() => onAddPhoto(answerIndex)}
-            />
-          }
+          onChange={comment => changeAnswer({ comment })}
+          onAddPhoto={() => onAddPhoto(answerIndex)}
         />
       )}
       {answer.photoKeys.length > 0 && (

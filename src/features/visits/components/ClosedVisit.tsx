@@ -6,7 +6,6 @@ import type { VisitDraft } from '@/services/drafts/types';
 import { Button, ButtonRow, SectionHeader, Text } from '@/shared/components';
 
 import { useCorrectVisit } from '../hooks/useCorrectVisit';
-import { useVisitItem } from '../hooks/useDraft';
 import { getActNumber, toAnswer } from '../utils/closing';
 import { AnswerGroups } from './AnswerGroups';
 import { ClosedVisitMessage } from './ClosedVisitMessage';
@@ -28,8 +27,7 @@ export function ClosedVisit({ draft }: { draft: VisitDraft }) {
   const { id, pdfRemoteKey: remoteKey } = draft;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const correctVisit = useCorrectVisit();
-  const hasFailed = useVisitItem(id)?.state === 'failed';
+  const correctVisit = useCorrectVisit(id);
   const title = t('acts.documentTitle', { number: getActNumber(draft) });
   return (
     <StackScreen
@@ -45,11 +43,8 @@ export function ClosedVisit({ draft }: { draft: VisitDraft }) {
               }
             />
           )}
-          {hasFailed && (
-            <Button
-              label={t('visits.correct')}
-              onPress={() => correctVisit(id)}
-            />
+          {correctVisit && (
+            <Button label={t('visits.correct')} onPress={correctVisit} />
           )}
         </ButtonRow>
       }

@@ -15,7 +15,7 @@ function ClosedVisitActions({ visit }: { visit: JobVisit }) {
   const { visitId, state } = visit;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const correctVisit = useCorrectVisit();
+  const correctVisit = useCorrectVisit(visitId);
   const hasDraft = useDraft(visitId) !== undefined;
   return (
     <>
@@ -27,11 +27,8 @@ function ClosedVisitActions({ visit }: { visit: JobVisit }) {
             variant="secondary"
             onPress={() => navigation.navigate('Act', { visitId })}
           />
-          {state === 'failed' && (
-            <Button
-              label={t('visits.correct')}
-              onPress={() => correctVisit(visitId)}
-            />
+          {correctVisit && (
+            <Button label={t('visits.correct')} onPress={correctVisit} />
           )}
         </ButtonRow>
       )}
@@ -59,7 +56,9 @@ export function JobVisitFooter({ job }: { job: Job }) {
         label={t('visits.continueVisit')}
         icon="play"
         onPress={() =>
-          navigation.navigate('Checklist', { visitId: visit.visitId })
+          navigation.navigate(visit.isSigned ? 'Act' : 'Checklist', {
+            visitId: visit.visitId,
+          })
         }
       />
     );

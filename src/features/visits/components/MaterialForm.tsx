@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { QUANTITY_RULES } from '@/features/workspace';
 import {
   Button,
-  ButtonRow,
   DecimalField,
   PickerField,
+  SheetActions,
   TextField,
 } from '@/shared/components';
 import { useTheme } from '@/theme';
@@ -50,14 +50,11 @@ export function MaterialForm(options: MaterialFormOptions) {
           />
         </View>
       </View>
-      <ButtonRow>
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onDone}
-        />
-        <Button label={t('common.save')} onPress={save} />
-      </ButtonRow>
+      <SheetActions
+        submitLabel={t('common.save')}
+        onSubmit={() => save()}
+        onCancel={onDone}
+      />
       {material && (
         <Button
           label={t('common.remove')}

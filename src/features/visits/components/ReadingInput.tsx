@@ -17,8 +17,8 @@ import { useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
 import { findLastReading } from '../utils/readings';
+import { MAX_READING_TEXT_LENGTH } from '../utils/visitSize';
 
-const MAX_READING_TEXT_LENGTH = 30;
 // The first digits of a correct reading would each raise a warning.
 const WARNING_DELAY_MS = 700;
 

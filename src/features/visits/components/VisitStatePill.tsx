@@ -10,10 +10,18 @@ export const CLOSED_STATE_APPEARANCE = {
   sent: { tone: 'success', icon: 'cloud-check-outline' },
 } as const;
 
+/** A signed visit is not sent until the technician closes it. */
+export function SignedVisitPill() {
+  const { t } = useTranslation();
+  return (
+    <Pill label={t('visits.signedNotClosed')} tone="warning" icon="draw" />
+  );
+}
+
 /** An open visit shows its progress, and a closed one its sync state. */
 export function VisitStatePill({ visit }: { visit: JobVisit }) {
   const { t } = useTranslation();
-  const { state, checkedCount, totalCount } = visit;
+  const { state, isSigned, checkedCount, totalCount } = visit;
   if (state !== 'open') {
     return (
       <Pill
@@ -21,6 +29,9 @@ export function VisitStatePill({ visit }: { visit: JobVisit }) {
         {...CLOSED_STATE_APPEARANCE[state]}
       />
     );
+  }
+  if (isSigned) {
+    return <SignedVisitPill />;
   }
   return (
     <Text variant="secondary">

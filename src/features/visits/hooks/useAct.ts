@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { useRequest } from '@/features/workspace';
+import { limits } from '@/services/api/generated/limits';
 import { useDevice } from '@/services/device/DeviceContext';
 import type { VisitDraft } from '@/services/drafts/types';
 import { useWorkspace } from '@/services/workspace/hooks';
@@ -20,7 +21,11 @@ import { queueVisit } from '../utils/queueVisit';
 import { useEditDraft } from './useEditDraft';
 import { useVisitNavigation } from './useVisitNavigation';
 
-type ActTextField = 'workSummary' | 'clientRemarks' | 'signerName';
+const MAX_TEXT_LENGTHS = {
+  workSummary: limits.maxLongTextLength,
+  clientRemarks: limits.maxLongTextLength,
+  signerName: limits.maxNameLength,
+};
 
 export function useAct(draft: VisitDraft) {
   const visitId = draft.id;
@@ -31,7 +36,7 @@ export function useAct(draft: VisitDraft) {
   const showToast = useToast();
   const editDraft = useEditDraft(visitId);
   const { openAnswer, leaveVisit } = useVisitNavigation(visitId);
-  const { run, isBusy, error } = useRequest();
+  const { run, isBusy, error, errorCode } = useRequest();
   const scrollRef = useRef<ScrollView>(null);
   const [reportedKind, setReportedKind] = useState<CloseBlocker['kind']>();
   const pdfServices = { drafts, media, files, images, pdf };
@@ -46,8 +51,18 @@ export function useAct(draft: VisitDraft) {
     }
   }
 
-  function changeText(field: ActTextField, text: string): void {
-    editDraft(latestDraft => ({ ...latestDraft, [field]: sanitizeText(text) }));
+  function getInputProps(field: keyof typeof MAX_TEXT_LENGTHS) {
+    const maxLength = MAX_TEXT_LENGTHS[field];
+    return {
+      label: t(`visits.act.${field}`),
+      value: draft[field],
+      maxLength,
+      onChangeText: (text: string) =>
+        editDraft(latestDraft => ({
+          ...latestDraft,
+          [field]: sanitizeText(text, maxLength),
+        })),
+    };
   }
 
   /** The signature comes last, because any later change would remove it. */
@@ -83,9 +98,8 @@ export function useAct(draft: VisitDraft) {
       queueVisit({ ...pdfServices, outbox }, draft),
     );
     if (result?.data) {
-      if (sync.status.getValue().isOffline) {
-        showToast(t('visits.act.closedOffline'), 'queued');
-      } else {
+      // A toast would cover the next screen's own message about the queued visit.
+      if (!sync.status.getValue().isOffline) {
         showToast(t('visits.act.closed'));
       }
       leaveVisit();
@@ -97,8 +111,9 @@ export function useAct(draft: VisitDraft) {
     /** The reported requirement, for as long as it is unmet. */
     errorKind: blocker?.kind === reportedKind ? reportedKind : undefined,
     isBusy,
-    error,
-    changeText,
+    error:
+      errorCode === 'payload_too_large' ? t('visits.act.pdfTooLarge') : error,
+    getInputProps,
     openSignaturePad,
     previewPdf,
     closeVisit,

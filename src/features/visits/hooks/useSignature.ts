@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '@/services/api/generated/limits';
 import { useWorkspace } from '@/services/workspace/hooks';
+import { useUnsavedChangesGuard } from '@/shared/hooks';
 import { useGoBack } from '@/shared/navigation/useGoBack';
 
+import { exceedsBodyLimit } from '../utils/closing';
 import { signDraft } from '../utils/draftChanges';
-
-// The signature shares one storage value of 2 MB with the rest of its visit.
-const MAX_SIGNATURE_LENGTH = Math.min(limits.maxSignatureLength, 1_000_000);
 
 export function useSignature(visitId: string) {
   const { t } = useTranslation();
@@ -17,6 +15,7 @@ export function useSignature(visitId: string) {
   const [png, setPng] = useState<string | null>(null);
   const [padKey, setPadKey] = useState(0);
   const [error, setError] = useState<string | null>(null);
+  const allowLeaving = useUnsavedChangesGuard(png !== null);
 
   function changeSignature(nextPng: string | null): void {
     setPng(nextPng);
@@ -29,12 +28,16 @@ export function useSignature(visitId: string) {
   }
 
   function saveSignature(): void {
+    const draft = drafts.getDraft(visitId);
     if (!png) {
       setError(t('visits.signature.empty'));
-    } else if (png.length > MAX_SIGNATURE_LENGTH) {
+    } else if (png.length > limits.maxSignatureLength) {
       setError(t('visits.signature.tooLarge'));
+    } else if (draft && exceedsBodyLimit(draft, png)) {
+      setError(t('visits.waiting.tooLong'));
     } else {
       drafts.update(visitId, signDraft(png, new Date()));
+      allowLeaving();
       goBack();
     }
   }

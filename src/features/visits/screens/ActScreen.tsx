@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '@/services/api/generated/limits';
 import type { VisitDraft } from '@/services/drafts/types';
 import {
   Button,
@@ -57,14 +56,7 @@ function ActEditor({ draft }: { draft: VisitDraft }) {
       <ActContentRows draft={draft} />
       {LONG_TEXT_FIELDS.map(field => (
         <FieldFrame key={field} label={t(`visits.act.${field}`)} isOptional>
-          <Input
-            label={t(`visits.act.${field}`)}
-            value={draft[field]}
-            maxLength={limits.maxLongTextLength}
-            multiline
-            isCompact
-            onChangeText={text => act.changeText(field, text)}
-          />
+          <Input {...act.getInputProps(field)} multiline isCompact />
         </FieldFrame>
       ))}
       <FieldFrame
@@ -72,15 +64,13 @@ function ActEditor({ draft }: { draft: VisitDraft }) {
         error={lacksSignerName ? t('visits.act.signerNameNeeded') : undefined}
       >
         <Input
-          label={t('visits.act.signerName')}
-          value={draft.signerName}
-          maxLength={limits.maxNameLength}
+          {...act.getInputProps('signerName')}
           hasError={lacksSignerName}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={text => act.changeText('signerName', text)}
+          returnKeyType={draft.signature ? 'done' : 'next'}
+          onSubmitEditing={draft.signature ? undefined : act.openSignaturePad}
         />
       </FieldFrame>
       <SectionHeader

@@ -1,3 +1,5 @@
+import { ApiError } from '@/services/api/ApiError';
+import { limits } from '@/services/api/generated/limits';
 import type { DeviceServices } from '@/services/device/types';
 import type { VisitDraft } from '@/services/drafts/types';
 import type { Workspace } from '@/services/workspace/Workspace';
@@ -29,7 +31,7 @@ export async function ensureActPdf(
   services: PdfServices,
   draft: VisitDraft,
 ): Promise<string> {
-  const { drafts, media, pdf } = services;
+  const { drafts, media, files, pdf } = services;
   if (draft.pdfRemoteKey && (await media.hasFile(draft.pdfRemoteKey))) {
     return draft.pdfRemoteKey;
   }
@@ -40,6 +42,15 @@ export async function ensureActPdf(
   }
   const html = buildActHtml({ draft, thumbnails, now: new Date() });
   const pdfRemoteKey = await media.addFile(await pdf.renderPdf(html), 'pdf');
+  const path = await media.ensureLocal(pdfRemoteKey);
+  const byteCount = await files.getByteCount(path);
+  if (byteCount > limits.maxUploadBytes) {
+    await files.remove(path);
+    throw new ApiError({
+      code: 'payload_too_large',
+      message: `PDF has ${byteCount} bytes, above ${limits.maxUploadBytes}`,
+    });
+  }
   // An edit during the rendering replaces or removes the signature.
   drafts.update(draft.id, latestDraft =>
     draft.signature && latestDraft.signature === draft.signature

@@ -1,12 +1,13 @@
 import { READING_RULES } from '@/features/workspace';
 import { buildCloseVisitRequest } from '@/services/api/endpoints/visits.api';
+import { limits } from '@/services/api/generated/limits';
 import {
   type DraftAnswer,
   getDraftMediaKeys,
   type VisitDraft,
 } from '@/services/drafts/types';
 import type { Write } from '@/services/outbox/types';
-import { parseDecimal } from '@/shared/utils';
+import { joinDetails, parseDecimal } from '@/shared/utils';
 
 import { type Answer, getAnswerKey, isAnswerComplete } from './checklist';
 
@@ -26,6 +27,15 @@ export function findCloseBlocker(draft: VisitDraft): CloseBlocker | null {
     return { kind: 'signerName' };
   }
   return draft.signature ? null : { kind: 'signature' };
+}
+
+/** The draft's own fields are a superset of the request body, so their size bounds it. */
+export function exceedsBodyLimit(
+  { job, building, ...ownFields }: VisitDraft,
+  signaturePng: string,
+): boolean {
+  const json = JSON.stringify({ ...ownFields, signature: signaturePng });
+  return new Blob([json]).size > limits.maxJsonBodyBytes;
 }
 
 /** `1042-7F3A`. The server derives the same number. */
@@ -53,7 +63,7 @@ export function toAnswer(draftAnswer: DraftAnswer): Answer {
 }
 
 export function buildCloseWrite(draft: VisitDraft): Write {
-  const { job, signature, pdfRemoteKey } = draft;
+  const { job, building, signature, pdfRemoteKey } = draft;
   if (!signature || !pdfRemoteKey) {
     throw new Error(`visit ${draft.id} has no signature or no pdfRemoteKey`);
   }
@@ -76,7 +86,10 @@ export function buildCloseWrite(draft: VisitDraft): Write {
       },
     }),
     recordId: job.id,
-    label: { action: 'closeVisit', subject: job.title },
+    label: {
+      action: 'closeVisit',
+      subject: joinDetails(job.title, building.name),
+    },
     mediaKeys,
     uploadedMediaKeys: mediaKeys.filter(key =>
       job.reworkVisit?.photos.some(photo => photo.remoteKey === key),

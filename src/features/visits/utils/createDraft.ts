@@ -1,10 +1,10 @@
-import { limits } from '@/services/api/generated/limits';
 import type { Building, Company, Job, Template } from '@/services/api/types';
 import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
 import { createId } from '@/services/runtime/createId';
 
 import { type Answer, buildChecklist, getAnswerKey } from './checklist';
 import { addWarnings } from './readings';
+import { canHoldAnyInput } from './visitSize';
 
 export interface VisitSources {
   job: Job;
@@ -38,8 +38,31 @@ export function getStartBlocker(
   if (sources.building.archived) {
     return 'archived';
   }
-  const answerCount = buildChecklist(sources.template, sources.building).length;
-  return answerCount > limits.maxVisitAnswers ? 'tooLong' : null;
+  return canHoldAnyInput(createBlankDraft(sources, new Date()))
+    ? null
+    : 'tooLong';
+}
+
+function createBlankDraft(
+  { template, job, ...copies }: VisitSources,
+  now: Date,
+): VisitDraft {
+  // The rejected answers would double the size of the draft.
+  const reworkVisit = job.reworkVisit && { ...job.reworkVisit, answers: [] };
+  return {
+    ...copies,
+    job: { ...job, reworkVisit },
+    id: createId(),
+    startedAt: now.toISOString(),
+    answers: buildChecklist(template, copies.building),
+    materials: [],
+    photos: [],
+    workSummary: '',
+    clientRemarks: '',
+    signerName: '',
+    signature: null,
+    pdfRemoteKey: null,
+  };
 }
 
 function prefillAnswers(
@@ -68,30 +91,19 @@ function prefillAnswers(
 }
 
 /** A rework starts from the rejected visit's content, without its signature. */
-export function createDraft(
-  { template, ...copies }: VisitSources,
-  now: Date,
-): VisitDraft {
-  const rejectedVisit = copies.job.reworkVisit;
+export function createDraft(sources: VisitSources, now: Date): VisitDraft {
+  const draft = createBlankDraft(sources, now);
+  if (!sources.job.reworkVisit) {
+    return draft;
+  }
+  const { answers, materials, photos, act } = sources.job.reworkVisit;
   return {
-    ...copies,
-    id: createId(),
-    startedAt: now.toISOString(),
-    answers: prefillAnswers(
-      buildChecklist(template, copies.building),
-      rejectedVisit?.answers ?? [],
-      copies.building,
-      now,
-    ),
-    materials: (rejectedVisit?.materials ?? []).map(material => ({
-      ...material,
-      id: createId(),
-    })),
-    photos: rejectedVisit?.photos ?? [],
-    workSummary: rejectedVisit?.act.workSummary ?? '',
-    clientRemarks: rejectedVisit?.act.clientRemarks ?? '',
-    signerName: rejectedVisit?.act.signerName ?? '',
-    signature: null,
-    pdfRemoteKey: null,
+    ...draft,
+    answers: prefillAnswers(draft.answers, answers, draft.building, now),
+    materials: materials.map(material => ({ ...material, id: createId() })),
+    photos,
+    workSummary: act.workSummary,
+    clientRemarks: act.clientRemarks,
+    signerName: act.signerName,
   };
 }

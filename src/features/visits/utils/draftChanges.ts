@@ -14,11 +14,14 @@ import { addWarnings } from './readings';
 export type DraftChange = (draft: VisitDraft) => VisitDraft;
 
 // eslint-disable-next-line no-control-regex -- It matches control characters on purpose.
-const UNSTORABLE_CHARACTER = /^[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff]$/;
+const UNSTORABLE_CHARACTER = /^[\0-\x08\v\f\x0e-\x1f\x7f-\x9f\ud800-\udfff]$/;
 
-/** Removes control characters and halves of surrogate pairs, which the server can refuse. */
-export function sanitizeText(text: string): string {
-  return Array.from(text)
+/**
+ * Removes what the server can refuse: control characters, halves of surrogate
+ * pairs and text past `maxLength`, which iOS does not apply to composed input.
+ */
+export function sanitizeText(text: string, maxLength = Infinity): string {
+  return Array.from(text.slice(0, maxLength))
     .filter(character => !UNSTORABLE_CHARACTER.test(character))
     .join('');
 }

@@ -8,6 +8,7 @@ import { countCompleteAnswers } from './checklist';
 export interface JobVisit {
   visitId: string;
   state: 'open' | OutboxItem['state'];
+  isSigned: boolean;
   checkedCount: number;
   totalCount: number;
   job: Job;
@@ -34,14 +35,15 @@ export function buildJobVisits({
     const job = jobs.get(recordId);
     const building = job && buildings.get(job.buildingId);
     if (label.action === 'closeVisit' && !drafts.has(id) && job && building) {
-      const counts = { checkedCount: 0, totalCount: 0 };
-      visits.push({ visitId: id, state, job, building, ...counts });
+      const progress = { isSigned: true, checkedCount: 0, totalCount: 0 };
+      visits.push({ visitId: id, state, job, building, ...progress });
     }
   }
-  for (const { id, job, building, answers } of drafts.values()) {
+  for (const { id, job, building, answers, signature } of drafts.values()) {
     visits.push({
       visitId: id,
       state: items.find(item => item.id === id)?.state ?? 'open',
+      isSigned: signature !== null,
       checkedCount: countCompleteAnswers(answers),
       totalCount: answers.length,
       job,

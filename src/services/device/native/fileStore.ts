@@ -24,6 +24,7 @@ export const fileStore: FileStore = {
 
   exists: path => RNFS.exists(resolveDocumentPath(path)),
   remove: path => removeIfExists(resolveDocumentPath(path)),
+  getByteCount: async path => (await RNFS.stat(resolveDocumentPath(path))).size,
   readBase64: path => RNFS.readFile(resolveDocumentPath(path), 'base64'),
   getUri: async path => toFileUri(resolveDocumentPath(path)),
   download: downloadFile,

@@ -61,6 +61,9 @@ export const fakeFileSystem = {
     }
   },
 
+  async stat(path: string) {
+    return { size: Buffer.byteLength(fileContents.get(path)) };
+  },
   async readDir(path: string) {
     if (!directories.has(path)) {
       throw new Error(`The folder ${path} does not exist`);
