@@ -6,7 +6,6 @@ export { PagedList } from './components/PagedList';
 export { QueuedPill } from './components/QueuedPill';
 export { StackScreen } from './components/StackScreen';
 export { TabScreen } from './components/TabScreen';
-export { UnsentRecordRow } from './components/UnsentRecordRow';
 export { ACT_STATUS_TONES } from './constants/actStatuses';
 export {
   AMOUNT_RULES,

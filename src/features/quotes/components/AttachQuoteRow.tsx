@@ -1,27 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useUnsentItems } from '@/features/workspace';
 import type { Job } from '@/services/api/types';
-import { useOutboxItems } from '@/services/workspace/hooks';
-import { InlineMessage, ListRow, RowGroup } from '@/shared/components';
+import { ListRow, RowGroup } from '@/shared/components';
+
+import { QueuedMessage } from './QueuedMessage';
 
 export function AttachQuoteRow({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isQueued = useOutboxItems().some(
-    ({ recordId, label, state }) =>
-      recordId === job.id &&
-      label.action === 'attachQuote' &&
-      state === 'queued',
+  const isQueued = useUnsentItems('attachQuote').some(
+    ({ recordId, state }) => recordId === job.id && state === 'queued',
   );
   if (isQueued) {
-    return (
-      <InlineMessage
-        tone="warning"
-        icon="cloud-upload-outline"
-        message={t('quotes.attachQueued')}
-      />
-    );
+    return <QueuedMessage message={t('quotes.attachQueued')} />;
   }
   return (
     <RowGroup>

@@ -7,6 +7,7 @@ import { Button, ButtonRow, InlineMessage } from '@/shared/components';
 import type { DecisionTarget } from '../hooks/useDecisionSheet';
 import { useRefusedWrites } from '../hooks/useRefusedWrites';
 import type { JobQuote } from '../utils/quoteLists';
+import { QueuedMessage } from './QueuedMessage';
 
 export interface DecisionButtonsProps extends JobQuote {
   onDecide(target: DecisionTarget): void;
@@ -21,13 +22,7 @@ export function DecisionButtons({
   const isQueued = useIsQueued(quote.id);
   const errorCode = useRefusedWrites(quote.id).at(-1)?.errorCode;
   if (isQueued) {
-    return (
-      <InlineMessage
-        tone="warning"
-        icon="cloud-upload-outline"
-        message={t('quotes.decisionQueued')}
-      />
-    );
+    return <QueuedMessage message={t('quotes.decisionQueued')} />;
   }
   return (
     <>

@@ -13,6 +13,7 @@ import {
 
 import type { JobQuote } from '../utils/quoteLists';
 import { NoClientWarning } from './NoClientWarning';
+import { QueuedMessage } from './QueuedMessage';
 
 export function ManagerButtons({ job, quote }: JobQuote) {
   const { t } = useTranslation();
@@ -41,13 +42,7 @@ export function ManagerButtons({ job, quote }: JobQuote) {
   }
 
   if (isQueued && !isBusy) {
-    return (
-      <InlineMessage
-        tone="warning"
-        icon="cloud-upload-outline"
-        message={t('quotes.changeQueued')}
-      />
-    );
+    return <QueuedMessage message={t('quotes.changeQueued')} />;
   }
   return (
     <>
