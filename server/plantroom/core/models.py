@@ -21,7 +21,7 @@ CURRENT_REVISION = cast(func.current_setting(REVISION_SETTING), BigInteger)
 
 
 class TenantModel(SQLModel):
-    """A company's row. Its migration must call `enable_tenant_policy`."""
+    """A company's row. Its migration uses `create_company_table`, which adds the policy."""
 
     company_id: UUID = Field(primary_key=True, foreign_key="companies.id")
 

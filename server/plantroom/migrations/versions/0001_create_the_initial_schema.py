@@ -4,7 +4,12 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-from plantroom.migrations.helpers import enable_tenant_policy
+from plantroom.migrations.helpers import (
+    add_foreign_key,
+    add_index,
+    create_company_table,
+    enable_tenant_policy,
+)
 
 revision = "0001"
 down_revision = None
@@ -38,9 +43,9 @@ def upgrade() -> None:
         sa.Column("epoch", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("epoch", name=op.f("pk_sync_epoch")),
     )
-    op.create_table(
+
+    create_company_table(
         "buildings",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -48,67 +53,37 @@ def upgrade() -> None:
         sa.Column("address", sa.String(), nullable=False),
         sa.Column("notes", sa.String(), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_buildings_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_buildings")),
     )
-    op.create_index(
-        op.f("ix_buildings_company_id_revision_id"),
-        "buildings",
-        ["company_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_index("buildings", "revision", "id")
+
+    create_company_table(
         "company_revisions",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_company_revisions_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_company_revisions")),
+        primary_key=(),
     )
-    op.create_table(
+
+    create_company_table(
         "departments",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_departments_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_departments")),
     )
-    op.create_index(
-        op.f("ix_departments_company_id_revision_id"),
-        "departments",
-        ["company_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_index("departments", "revision", "id")
+
+    create_company_table(
         "templates",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_templates_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_templates")),
     )
-    op.create_index(
-        op.f("ix_templates_company_id_revision_id"),
-        "templates",
-        ["company_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_index("templates", "revision", "id")
+
+    create_company_table(
         "equipment",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("building_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -118,27 +93,12 @@ def upgrade() -> None:
         sa.Column("removed", sa.Boolean(), nullable=False),
         sa.Column("last_checked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_check_result", sa.String(40), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_equipment_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_equipment_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_equipment")),
     )
-    op.create_index(
-        op.f("ix_equipment_company_id_building_id"),
-        "equipment",
-        ["company_id", "building_id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("equipment", "building_id", "buildings")
+    add_index("equipment", "building_id")
+
+    create_company_table(
         "users",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -149,106 +109,45 @@ def upgrade() -> None:
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.String(), nullable=False),
         sa.Column("access_version", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "department_id"],
-            ["departments.company_id", "departments.id"],
-            name=op.f("fk_users_company_id_department_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
-    op.create_index(
-        op.f("ix_users_company_id_revision_id"),
-        "users",
-        ["company_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("users", "department_id", "departments")
+    add_index("users", "revision", "id")
+
+    create_company_table(
         "building_links",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("building_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_building_links_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_building_links_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_building_links_company_id")
-        ),
-        sa.PrimaryKeyConstraint(
-            "company_id", "building_id", "kind", "user_id", name=op.f("pk_building_links")
-        ),
+        primary_key=("building_id", "kind", "user_id"),
     )
-    op.create_index(
-        op.f("ix_building_links_company_id_user_id"),
-        "building_links",
-        ["company_id", "user_id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("building_links", "building_id", "buildings")
+    add_foreign_key("building_links", "user_id", "users")
+    add_index("building_links", "user_id")
+
+    create_company_table(
         "device_sessions",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("generation", sa.Integer(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_device_sessions_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_device_sessions_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_device_sessions")),
     )
-    op.create_index(
-        op.f("ix_device_sessions_company_id_user_id"),
-        "device_sessions",
-        ["company_id", "user_id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("device_sessions", "user_id", "users")
+    add_index("device_sessions", "user_id")
+
+    create_company_table(
         "idempotency_records",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("request_line", sa.String(), nullable=False),
         sa.Column("response_body", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_idempotency_records_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_idempotency_records_company_id")
-        ),
-        sa.PrimaryKeyConstraint(
-            "company_id", "user_id", "key", name=op.f("pk_idempotency_records")
-        ),
+        primary_key=("user_id", "key"),
     )
-    op.create_table(
+    add_foreign_key("idempotency_records", "user_id", "users")
+
+    create_company_table(
         "jobs",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -267,57 +166,18 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("window_time", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id", "assignee_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_jobs_company_id_assignee_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_jobs_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "checklist_template_id"],
-            ["templates.company_id", "templates.id"],
-            name=op.f("fk_jobs_company_id_checklist_template_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_jobs_company_id")),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_jobs")),
     )
-    op.create_index(
-        op.f("ix_jobs_company_id_assignee_id_window_time"),
-        "jobs",
-        ["company_id", "assignee_id", "window_time"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_jobs_company_id_building_id_window_time"),
-        "jobs",
-        ["company_id", "building_id", "window_time"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_jobs_company_id_number"), "jobs", ["company_id", "number"], unique=True
-    )
-    op.create_index(
-        op.f("ix_jobs_company_id_revision_id"),
-        "jobs",
-        ["company_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_jobs_company_id_window_time"), "jobs", ["company_id", "window_time"], unique=False
-    )
-    op.create_table(
+    add_foreign_key("jobs", "assignee_id", "users")
+    add_foreign_key("jobs", "building_id", "buildings")
+    add_foreign_key("jobs", "checklist_template_id", "templates")
+    add_index("jobs", "assignee_id", "window_time")
+    add_index("jobs", "building_id", "window_time")
+    add_index("jobs", "number", unique=True)
+    add_index("jobs", "revision", "id")
+    add_index("jobs", "window_time")
+
+    create_company_table(
         "media_files",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("storage_path", sa.String(), nullable=False),
@@ -325,137 +185,57 @@ def upgrade() -> None:
         sa.Column("sha256", sa.String(), nullable=False),
         sa.Column("uploaded_sha256", sa.String(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "uploader_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_media_files_company_id_uploader_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_media_files_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "key", name=op.f("pk_media_files")),
+        primary_key=("key",),
     )
-    op.create_table(
+    add_foreign_key("media_files", "uploader_id", "users")
+
+    create_company_table(
         "removals",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("table_name", sa.String(), nullable=False),
         sa.Column("record_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_removals_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_removals_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_removals")),
     )
-    op.create_index(
-        op.f("ix_removals_company_id_revision"),
-        "removals",
-        ["company_id", "revision"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("removals", "user_id", "users")
+    add_index("removals", "revision")
+
+    create_company_table(
         "job_assignments",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_job_assignments_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_job_assignments_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_job_assignments_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "job_id", "user_id", name=op.f("pk_job_assignments")),
+        primary_key=("job_id", "user_id"),
     )
-    op.create_table(
+    add_foreign_key("job_assignments", "job_id", "jobs")
+    add_foreign_key("job_assignments", "user_id", "users")
+
+    create_company_table(
         "job_events",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "actor_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_job_events_company_id_actor_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_job_events_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_job_events_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_job_events")),
     )
-    op.create_index(
-        op.f("ix_job_events_company_id_job_id_created_at_id"),
-        "job_events",
-        ["company_id", "job_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("job_events", "actor_id", "users")
+    add_foreign_key("job_events", "job_id", "jobs")
+    add_index("job_events", "job_id", "created_at", "id")
+
+    create_company_table(
         "job_photos",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("remote_key", sa.String(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_job_photos_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "remote_key"],
-            ["media_files.company_id", "media_files.key"],
-            name=op.f("fk_job_photos_company_id_remote_key"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_job_photos_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "job_id", "remote_key", name=op.f("pk_job_photos")),
+        primary_key=("job_id", "remote_key"),
     )
-    op.create_index(
-        op.f("ix_job_photos_company_id_remote_key"),
-        "job_photos",
-        ["company_id", "remote_key"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("job_photos", "job_id", "jobs")
+    add_foreign_key("job_photos", "remote_key", "media_files", "key")
+    add_index("job_photos", "remote_key")
+
+    create_company_table(
         "visits",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("technician_id", sa.Uuid(), nullable=False),
@@ -463,28 +243,12 @@ def upgrade() -> None:
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("signature_png", sa.LargeBinary(), nullable=False),
         sa.Column("content_sha256", sa.String(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_visits_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "technician_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_visits_company_id_technician_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_visits_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_visits")),
     )
-    op.create_table(
+    add_foreign_key("visits", "job_id", "jobs")
+    add_foreign_key("visits", "technician_id", "users")
+
+    create_company_table(
         "acts",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.String(), nullable=False),
@@ -506,84 +270,22 @@ def upgrade() -> None:
         sa.Column("reject_reason", sa.String(), nullable=True),
         sa.Column("approver_id", sa.Uuid(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id", "approver_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_acts_company_id_approver_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_acts_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_acts_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "pdf_remote_key"],
-            ["media_files.company_id", "media_files.key"],
-            name=op.f("fk_acts_company_id_pdf_remote_key"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "technician_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_acts_company_id_technician_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_acts_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_acts_company_id")),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_acts")),
     )
-    op.create_index(
-        op.f("ix_acts_company_id_building_id_closed_at_id"),
-        "acts",
-        ["company_id", "building_id", "closed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_acts_company_id_closed_at_id"),
-        "acts",
-        ["company_id", "closed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_acts_company_id_job_id"), "acts", ["company_id", "job_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_acts_company_id_pdf_remote_key"),
-        "acts",
-        ["company_id", "pdf_remote_key"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_acts_company_id_status_closed_at_id"),
-        "acts",
-        ["company_id", "status", "closed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_acts_company_id_visit_id"), "acts", ["company_id", "visit_id"], unique=True
-    )
-    op.create_table(
+    add_foreign_key("acts", "approver_id", "users")
+    add_foreign_key("acts", "building_id", "buildings")
+    add_foreign_key("acts", "job_id", "jobs")
+    add_foreign_key("acts", "pdf_remote_key", "media_files", "key")
+    add_foreign_key("acts", "technician_id", "users")
+    add_foreign_key("acts", "visit_id", "visits")
+    add_index("acts", "building_id", "closed_at", "id")
+    add_index("acts", "closed_at", "id")
+    add_index("acts", "job_id")
+    add_index("acts", "pdf_remote_key")
+    add_index("acts", "status", "closed_at", "id")
+    add_index("acts", "visit_id", unique=True)
+
+    create_company_table(
         "answers",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -597,34 +299,14 @@ def upgrade() -> None:
         sa.Column("result", sa.String(40), nullable=False),
         sa.Column("reading", sa.Numeric(), nullable=True),
         sa.Column("comment", sa.String(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "equipment_id"],
-            ["equipment.company_id", "equipment.id"],
-            name=op.f("fk_answers_company_id_equipment_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_answers_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_answers_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "visit_id", "position", name=op.f("pk_answers")),
+        primary_key=("visit_id", "position"),
     )
-    op.create_index(
-        op.f("ix_answers_company_id_equipment_id_item_id"),
-        "answers",
-        ["company_id", "equipment_id", "item_id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("answers", "equipment_id", "equipment")
+    add_foreign_key("answers", "visit_id", "visits")
+    add_index("answers", "equipment_id", "item_id")
+
+    create_company_table(
         "book_entries",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("building_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -632,67 +314,26 @@ def upgrade() -> None:
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "author_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_book_entries_company_id_author_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "building_id"],
-            ["buildings.company_id", "buildings.id"],
-            name=op.f("fk_book_entries_company_id_building_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_book_entries_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_book_entries_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_book_entries")),
     )
-    op.create_index(
-        op.f("ix_book_entries_company_id_building_id_date_created_at_id"),
-        "book_entries",
-        ["company_id", "building_id", "date", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_book_entries_company_id_visit_id"),
-        "book_entries",
-        ["company_id", "visit_id"],
-        unique=True,
-    )
-    op.create_table(
+    add_foreign_key("book_entries", "author_id", "users")
+    add_foreign_key("book_entries", "building_id", "buildings")
+    add_foreign_key("book_entries", "visit_id", "visits")
+    add_index("book_entries", "building_id", "date", "created_at", "id")
+    add_index("book_entries", "visit_id", unique=True)
+
+    create_company_table(
         "materials",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("quantity", sa.Numeric(), nullable=False),
         sa.Column("unit", sa.String(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_materials_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_materials_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "visit_id", "position", name=op.f("pk_materials")),
+        primary_key=("visit_id", "position"),
     )
-    op.create_table(
+    add_foreign_key("materials", "visit_id", "visits")
+
+    create_company_table(
         "notices",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -707,101 +348,24 @@ def upgrade() -> None:
         sa.Column("reason", sa.String(), nullable=True),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_notices_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_notices_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_notices_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_notices_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_notices")),
     )
-    op.create_index(
-        op.f("ix_notices_company_id_user_id_created_at"),
-        "notices",
-        ["company_id", "user_id", "created_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_notices_company_id_user_id_revision_id"),
-        "notices",
-        ["company_id", "user_id", "revision", "id"],
-        unique=False,
-    )
-    op.create_table(
+    add_foreign_key("notices", "job_id", "jobs")
+    add_foreign_key("notices", "user_id", "users")
+    add_foreign_key("notices", "visit_id", "visits")
+    add_index("notices", "user_id", "created_at")
+    add_index("notices", "user_id", "revision", "id")
+
+    create_company_table(
         "visit_photos",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("remote_key", sa.String(), nullable=False),
         sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "remote_key"],
-            ["media_files.company_id", "media_files.key"],
-            name=op.f("fk_visit_photos_company_id_remote_key"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "visit_id"],
-            ["visits.company_id", "visits.id"],
-            name=op.f("fk_visit_photos_company_id_visit_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_visit_photos_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "visit_id", "position", name=op.f("pk_visit_photos")),
+        primary_key=("visit_id", "position"),
     )
-    op.create_index(
-        op.f("ix_visit_photos_company_id_remote_key"),
-        "visit_photos",
-        ["company_id", "remote_key"],
-        unique=False,
-    )
+    add_foreign_key("visit_photos", "remote_key", "media_files", "key")
+    add_foreign_key("visit_photos", "visit_id", "visits")
+    add_index("visit_photos", "remote_key")
 
     op.execute("INSERT INTO sync_epoch VALUES (gen_random_uuid())")
     enable_tenant_policy("companies", column="id")
-    for table_name in (
-        "acts",
-        "answers",
-        "book_entries",
-        "building_links",
-        "buildings",
-        "company_revisions",
-        "departments",
-        "device_sessions",
-        "equipment",
-        "idempotency_records",
-        "job_assignments",
-        "job_events",
-        "job_photos",
-        "jobs",
-        "materials",
-        "media_files",
-        "notices",
-        "removals",
-        "templates",
-        "users",
-        "visit_photos",
-        "visits",
-    ):
-        enable_tenant_policy(table_name)

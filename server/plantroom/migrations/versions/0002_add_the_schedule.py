@@ -1,18 +1,21 @@
 """Add shifts and schedule requests."""
 
 import sqlalchemy as sa
-from alembic import op
 
-from plantroom.migrations.helpers import enable_tenant_policy
+from plantroom.migrations.helpers import (
+    add_foreign_key,
+    add_index,
+    create_company_table,
+)
 
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
-    op.create_table(
+
+    create_company_table(
         "shifts",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -20,34 +23,14 @@ def upgrade() -> None:
         sa.Column("department_id", sa.Uuid(), nullable=True),
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_shifts_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "department_id"],
-            ["departments.company_id", "departments.id"],
-            name=op.f("fk_shifts_company_id_department_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_shifts_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_shifts")),
     )
-    op.create_index(
-        op.f("ix_shifts_company_id_revision_id"), "shifts", ["company_id", "revision", "id"]
-    )
-    op.create_index(op.f("ix_shifts_company_id_end"), "shifts", ["company_id", "end"])
-    enable_tenant_policy("shifts")
+    add_foreign_key("shifts", "user_id", "users")
+    add_foreign_key("shifts", "department_id", "departments")
+    add_index("shifts", "revision", "id")
+    add_index("shifts", "end")
 
-    op.create_table(
+    create_company_table(
         "schedule_requests",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -58,38 +41,9 @@ def upgrade() -> None:
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("decided_by", sa.Uuid(), nullable=True),
         sa.Column("window_time", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["company_id", "user_id"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_schedule_requests_company_id_user_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "decided_by"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_schedule_requests_company_id_decided_by"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_schedule_requests_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_schedule_requests")),
     )
-    op.create_index(
-        op.f("ix_schedule_requests_company_id_revision_id"),
-        "schedule_requests",
-        ["company_id", "revision", "id"],
-    )
-    op.create_index(
-        op.f("ix_schedule_requests_company_id_to_date"),
-        "schedule_requests",
-        ["company_id", "to_date"],
-    )
-    op.create_index(
-        op.f("ix_schedule_requests_company_id_window_time"),
-        "schedule_requests",
-        ["company_id", "window_time"],
-    )
-    enable_tenant_policy("schedule_requests")
+    add_foreign_key("schedule_requests", "user_id", "users")
+    add_foreign_key("schedule_requests", "decided_by", "users")
+    add_index("schedule_requests", "revision", "id")
+    add_index("schedule_requests", "to_date")
+    add_index("schedule_requests", "window_time")

@@ -3,16 +3,20 @@
 import sqlalchemy as sa
 from alembic import op
 
-from plantroom.migrations.helpers import enable_tenant_policy
+from plantroom.migrations.helpers import (
+    add_foreign_key,
+    add_index,
+    create_company_table,
+)
 
 revision = "0004"
 down_revision = "0003"
 
 
 def upgrade() -> None:
-    op.create_table(
+
+    create_company_table(
         "quotes",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -27,30 +31,10 @@ def upgrade() -> None:
         sa.Column("agreed_time", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deadline", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id", "job_id"],
-            ["jobs.company_id", "jobs.id"],
-            name=op.f("fk_quotes_company_id_job_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id", "decided_by"],
-            ["users.company_id", "users.id"],
-            name=op.f("fk_quotes_company_id_decided_by"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["company_id"], ["companies.id"], name=op.f("fk_quotes_company_id")
-        ),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_quotes")),
     )
-    op.create_index(
-        op.f("ix_quotes_company_id_job_id_created_at"),
-        "quotes",
-        ["company_id", "job_id", "created_at"],
-    )
+    add_foreign_key("quotes", "job_id", "jobs")
+    add_foreign_key("quotes", "decided_by", "users")
+    add_index("quotes", "job_id", "created_at")
     op.create_index(
         "ix_quotes_one_pending",
         "quotes",
@@ -58,15 +42,6 @@ def upgrade() -> None:
         unique=True,
         postgresql_where="status = 'pending'",
     )
-    enable_tenant_policy("quotes")
 
     op.add_column("jobs", sa.Column("reporter_id", sa.Uuid(), nullable=True))
-    op.create_foreign_key(
-        op.f("fk_jobs_company_id_reporter_id"),
-        "jobs",
-        "users",
-        ["company_id", "reporter_id"],
-        ["company_id", "id"],
-        initially="DEFERRED",
-        deferrable=True,
-    )
+    add_foreign_key("jobs", "reporter_id", "users")

@@ -3,7 +3,11 @@
 import sqlalchemy as sa
 from alembic import op
 
-from plantroom.migrations.helpers import enable_tenant_policy
+from plantroom.migrations.helpers import (
+    add_foreign_key,
+    add_index,
+    create_company_table,
+)
 
 revision = "0005"
 down_revision = "0004"
@@ -67,27 +71,10 @@ REVOKE EXECUTE ON FUNCTION search_job_numbers FROM PUBLIC;
 """
 
 
-def _create_foreign_key(table: str, column: str, target_table: str) -> None:
-    op.create_foreign_key(
-        op.f(f"fk_{table}_company_id_{column}"),
-        table,
-        target_table,
-        ["company_id", column],
-        ["company_id", "id"],
-        initially="DEFERRED",
-        deferrable=True,
-    )
-
-
-def _create_index(table: str, *columns: str, unique: bool = False) -> None:
-    name = op.f(f"ix_{table}_company_id_{'_'.join(columns)}")
-    op.create_index(name, table, ["company_id", *columns], unique=unique)
-
-
 def upgrade() -> None:
-    op.create_table(
+
+    create_company_table(
         "plans",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -103,23 +90,20 @@ def upgrade() -> None:
         sa.Column("paused", sa.Boolean(), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("next_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_plans_company_id")),
-        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_plans")),
     )
-    _create_foreign_key("plans", "building_id", "buildings")
-    _create_foreign_key("plans", "assignee_id", "users")
-    _create_foreign_key("plans", "checklist_template_id", "templates")
-    _create_index("plans", "revision", "id")
-    enable_tenant_policy("plans")
+    add_foreign_key("plans", "building_id", "buildings")
+    add_foreign_key("plans", "assignee_id", "users")
+    add_foreign_key("plans", "checklist_template_id", "templates")
+    add_index("plans", "revision", "id")
 
     op.add_column("jobs", sa.Column("plan_id", sa.Uuid(), nullable=True))
     op.add_column("jobs", sa.Column("occurrence_date", sa.Date(), nullable=True))
     op.add_column("jobs", sa.Column("interval_count", sa.Integer(), nullable=True))
     op.add_column("jobs", sa.Column("interval_unit", sa.String(40), nullable=True))
     op.add_column("jobs", sa.Column("search_text", sa.String(), nullable=True))
-    _create_foreign_key("jobs", "plan_id", "plans")
-    _create_index("jobs", "plan_id", "occurrence_date", unique=True)
-    _create_index("jobs", "assignee_id", "number")
+    add_foreign_key("jobs", "plan_id", "plans")
+    add_index("jobs", "plan_id", "occurrence_date", unique=True)
+    add_index("jobs", "assignee_id", "number")
 
     op.add_column("notices", sa.Column("job_count", sa.Integer(), nullable=True))
 
