@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { limits } from '@/services/api/generated/limits';
 import { useWorkspace } from '@/services/workspace/hooks';
 import { useUnsavedChangesGuard } from '@/shared/hooks';
 import { useGoBack } from '@/shared/navigation/useGoBack';
 
-import { exceedsBodyLimit } from '../utils/closing';
 import { signDraft } from '../utils/draftChanges';
 
 export function useSignature(visitId: string) {
@@ -28,13 +28,10 @@ export function useSignature(visitId: string) {
   }
 
   function saveSignature(): void {
-    const draft = drafts.getDraft(visitId);
     if (!png) {
       setError(t('visits.signature.empty'));
     } else if (png.length > limits.maxSignatureLength) {
       setError(t('visits.signature.tooLarge'));
-    } else if (draft && exceedsBodyLimit(draft, png)) {
-      setError(t('visits.waiting.tooLong'));
     } else {
       drafts.update(visitId, signDraft(png, new Date()));
       allowLeaving();

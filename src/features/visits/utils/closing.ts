@@ -1,6 +1,5 @@
 import { READING_RULES } from '@/features/workspace';
 import { buildCloseVisitRequest } from '@/services/api/endpoints/visits.api';
-import { limits } from '@/services/api/generated/limits';
 import {
   type DraftAnswer,
   getDraftMediaKeys,
@@ -27,15 +26,6 @@ export function findCloseBlocker(draft: VisitDraft): CloseBlocker | null {
     return { kind: 'signerName' };
   }
   return draft.signature ? null : { kind: 'signature' };
-}
-
-/** The draft's own fields are a superset of the request body, so their size bounds it. */
-export function exceedsBodyLimit(
-  { job, building, ...ownFields }: VisitDraft,
-  signaturePng: string,
-): boolean {
-  const json = JSON.stringify({ ...ownFields, signature: signaturePng });
-  return new Blob([json]).size > limits.maxJsonBodyBytes;
 }
 
 /** `1042-7F3A`. The server derives the same number. */

@@ -38,31 +38,8 @@ export function getStartBlocker(
   if (sources.building.archived) {
     return 'archived';
   }
-  return canHoldAnyInput(createBlankDraft(sources, new Date()))
-    ? null
-    : 'tooLong';
-}
-
-function createBlankDraft(
-  { template, job, ...copies }: VisitSources,
-  now: Date,
-): VisitDraft {
-  // The rejected answers would double the size of the draft.
-  const reworkVisit = job.reworkVisit && { ...job.reworkVisit, answers: [] };
-  return {
-    ...copies,
-    job: { ...job, reworkVisit },
-    id: createId(),
-    startedAt: now.toISOString(),
-    answers: buildChecklist(template, copies.building),
-    materials: [],
-    photos: [],
-    workSummary: '',
-    clientRemarks: '',
-    signerName: '',
-    signature: null,
-    pdfRemoteKey: null,
-  };
+  const checklist = buildChecklist(sources.template, sources.building);
+  return canHoldAnyInput(checklist) ? null : 'tooLong';
 }
 
 function prefillAnswers(
@@ -91,19 +68,30 @@ function prefillAnswers(
 }
 
 /** A rework starts from the rejected visit's content, without its signature. */
-export function createDraft(sources: VisitSources, now: Date): VisitDraft {
-  const draft = createBlankDraft(sources, now);
-  if (!sources.job.reworkVisit) {
-    return draft;
-  }
-  const { answers, materials, photos, act } = sources.job.reworkVisit;
+export function createDraft(
+  { template, ...copies }: VisitSources,
+  now: Date,
+): VisitDraft {
+  const rejectedVisit = copies.job.reworkVisit;
   return {
-    ...draft,
-    answers: prefillAnswers(draft.answers, answers, draft.building, now),
-    materials: materials.map(material => ({ ...material, id: createId() })),
-    photos,
-    workSummary: act.workSummary,
-    clientRemarks: act.clientRemarks,
-    signerName: act.signerName,
+    ...copies,
+    id: createId(),
+    startedAt: now.toISOString(),
+    answers: prefillAnswers(
+      buildChecklist(template, copies.building),
+      rejectedVisit?.answers ?? [],
+      copies.building,
+      now,
+    ),
+    materials: (rejectedVisit?.materials ?? []).map(material => ({
+      ...material,
+      id: createId(),
+    })),
+    photos: rejectedVisit?.photos ?? [],
+    workSummary: rejectedVisit?.act.workSummary ?? '',
+    clientRemarks: rejectedVisit?.act.clientRemarks ?? '',
+    signerName: rejectedVisit?.act.signerName ?? '',
+    signature: null,
+    pdfRemoteKey: null,
   };
 }

@@ -1,42 +1,33 @@
-// A draft is one storage value, and so is its outbox item. A visit starts only
-// if that value has room for the largest input that its fields accept.
+// A visit starts only if one request body has room for the largest input that
+// its fields accept, so that a signed visit is never refused for its size.
 import { limits } from '@/services/api/generated/limits';
-import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
-import {
-  fitsStorageValue,
-  MAX_BYTES_PER_UNIT,
-} from '@/services/storage/UserStorage';
+import type { DraftAnswer } from '@/services/drafts/types';
 
-export const MAX_SIGNATURE_LENGTH = Math.min(
-  limits.maxSignatureLength,
-  400_000,
-);
 export const MAX_READING_TEXT_LENGTH = 30;
-export const MAX_TOTAL_COMMENT_LENGTH = 100_000;
+export const MAX_TOTAL_COMMENT_LENGTH = 700_000;
 
 const MAX_TEXT_LENGTH =
   MAX_TOTAL_COMMENT_LENGTH +
   2 * limits.maxLongTextLength +
   limits.maxVisitMaterials * (limits.maxNameLength + limits.maxUnitLength);
-// The JSON around the text: one material; one reading with its two warnings.
-const MATERIAL_BYTES = 120;
-const READING_BYTES = MAX_READING_TEXT_LENGTH * MAX_BYTES_PER_UNIT + 170;
-// Results, the signer's name, file keys and the outbox item's own fields.
-const OTHER_BYTES = 30_000;
+const MAX_BYTES_PER_UTF16_UNIT = 3;
+// The JSON of one reading with its two warnings.
+const READING_BYTES = 200;
+// Quantities, file keys, the signer's name and the body's own fields.
+const OTHER_BYTES = 50_000;
 
-/** `blankDraft` has no input yet. */
-export function canHoldAnyInput(blankDraft: VisitDraft): boolean {
-  const { answers } = blankDraft;
-  const reservedBytes =
-    MAX_SIGNATURE_LENGTH +
-    MAX_TEXT_LENGTH * MAX_BYTES_PER_UNIT +
-    limits.maxVisitMaterials * MATERIAL_BYTES +
-    answers.filter(answer => answer.needsReading).length * READING_BYTES +
+/** `checklist` has no input yet. */
+export function canHoldAnyInput(checklist: DraftAnswer[]): boolean {
+  if (checklist.length > limits.maxVisitAnswers) {
+    return false;
+  }
+  const inputBytes =
+    limits.maxSignatureLength +
+    MAX_TEXT_LENGTH * MAX_BYTES_PER_UTF16_UNIT +
+    checklist.filter(answer => answer.needsReading).length * READING_BYTES +
     OTHER_BYTES;
-  return (
-    answers.length <= limits.maxVisitAnswers &&
-    fitsStorageValue(JSON.stringify(blankDraft), reservedBytes)
-  );
+  const checklistBytes = new Blob([JSON.stringify(checklist)]).size;
+  return checklistBytes + inputBytes <= limits.maxJsonBodyBytes;
 }
 
 /** The comments of one visit share `MAX_TOTAL_COMMENT_LENGTH`. */
