@@ -20,7 +20,7 @@ export function openMoreTab() {
 
 /** Renders `Component` as the More tab, for the rest of the test file. */
 export async function renderInWorkspace(Component, options = {}) {
-  TAB_SCREENS.MoreTab = Component;
+  TAB_SCREENS.MoreTab = () => Component;
   const app = await renderApp(options);
   await openMoreTab();
   return app;

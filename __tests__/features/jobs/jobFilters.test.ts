@@ -77,3 +77,16 @@ it('lists a conflict on a cancelled job', () => {
     filterJobs([job, buildJob()], { filter: 'conflict' }, new Date()),
   ).toEqual([job]);
 });
+
+it.each([
+  [{ agreedTime: '2027-07-04T20:59:00Z' }, 1],
+  [{ agreedTime: '2027-07-04T21:00:00Z' }, 0],
+  [{ agreedTime: null, deadline: '2027-07-04' }, 1],
+  [{ agreedTime: null, deadline: '2027-07-05' }, 0],
+])('counts %j as overdue on 5 July: %i', (fields, expectedCount) => {
+  const now = new Date('2027-07-05T12:00');
+
+  expect(
+    filterJobs([buildJob(fields)], { filter: 'overdue' }, now),
+  ).toHaveLength(expectedCount);
+});

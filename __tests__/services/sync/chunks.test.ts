@@ -31,3 +31,19 @@ it('holds the same records as a map after any updates', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+it('replaces only the chunk of a changed record', () => {
+  const chunks = [[{ id: 'a' }], [{ id: 'b' }, { id: 'c' }]];
+
+  const updatedChunks = updateChunks(chunks, [{ id: 'b' }], new Set());
+
+  expect(updatedChunks[0]).toBe(chunks[0]);
+});
+
+it('adds a new record to the smallest chunk', () => {
+  const chunks = [[{ id: 'a' }, { id: 'b' }], [{ id: 'c' }]];
+
+  const updatedChunks = updateChunks(chunks, [{ id: 'd' }], new Set());
+
+  expect(updatedChunks).toEqual([chunks[0], [{ id: 'c' }, { id: 'd' }]]);
+});

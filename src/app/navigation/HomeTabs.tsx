@@ -93,27 +93,24 @@ export function HomeTabs() {
       }}
     >
       {TABS_BY_ROLE[role].map(name => {
-        const component = TAB_SCREENS[name];
         const label = t(`workspace.tabs.${name}`);
         const count = badgeCounts[name] ?? 0;
         return (
-          component && (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{
-                title: label,
-                tabBarAccessibilityLabel:
-                  count > 0
-                    ? t('workspace.tabWithCount', { label, count })
-                    : label,
-                tabBarIcon: ({ focused }) => (
-                  <TabIcon name={name} isFocused={focused} badgeCount={count} />
-                ),
-              }}
-            />
-          )
+          <Tab.Screen
+            key={name}
+            name={name}
+            getComponent={TAB_SCREENS[name]}
+            options={{
+              title: label,
+              tabBarAccessibilityLabel:
+                count > 0
+                  ? t('workspace.tabWithCount', { label, count })
+                  : label,
+              tabBarIcon: ({ focused }) => (
+                <TabIcon name={name} isFocused={focused} badgeCount={count} />
+              ),
+            }}
+          />
         );
       })}
     </Tab.Navigator>

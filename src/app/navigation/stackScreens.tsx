@@ -55,60 +55,91 @@ import { JobDetailRoute } from './JobDetailRoute';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// Metro inlines requires, so `getComponent` loads a screen's modules when it first opens.
 export const signedInScreens = (
   <>
     <Stack.Screen name="Home" component={HomeTabs} />
-    <Stack.Screen name="Checklist" component={ChecklistScreen} />
-    <Stack.Screen name="VisitAttachments" component={VisitAttachmentsScreen} />
-    <Stack.Screen name="Act" component={ActScreen} />
+    <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+    <Stack.Screen
+      name="VisitAttachments"
+      getComponent={() => VisitAttachmentsScreen}
+    />
+    <Stack.Screen name="Act" getComponent={() => ActScreen} />
     <Stack.Screen
       name="Signature"
-      component={SignatureScreen}
+      getComponent={() => SignatureScreen}
       // On iOS, a stroke to the right would be a swipe back.
       options={{ gestureEnabled: false }}
     />
-    <Stack.Screen name="PhotoGallery" component={PhotoGalleryScreen} />
-    <Stack.Screen name="PdfDocument" component={PdfDocumentScreen} />
-    <Stack.Screen name="ActReview" component={ActReviewScreen} />
-    <Stack.Screen name="Notices" component={NoticesScreen} />
-    <Stack.Screen name="Uploads" component={UploadsScreen} />
-    <Stack.Screen name="JobList" component={JobListScreen} />
-    <Stack.Screen name="JobDetail" component={JobDetailRoute} />
-    <Stack.Screen name="QuoteForm" component={QuoteFormScreen} />
-    <Stack.Screen name="ClientRequests" component={ClientRequestsScreen} />
+    <Stack.Screen name="PhotoGallery" getComponent={() => PhotoGalleryScreen} />
+    <Stack.Screen name="PdfDocument" getComponent={() => PdfDocumentScreen} />
+    <Stack.Screen name="ActReview" getComponent={() => ActReviewScreen} />
+    <Stack.Screen name="Notices" getComponent={() => NoticesScreen} />
+    <Stack.Screen name="Uploads" getComponent={() => UploadsScreen} />
+    <Stack.Screen name="JobList" getComponent={() => JobListScreen} />
+    <Stack.Screen name="JobDetail" getComponent={() => JobDetailRoute} />
+    <Stack.Screen name="QuoteForm" getComponent={() => QuoteFormScreen} />
+    <Stack.Screen
+      name="ClientRequests"
+      getComponent={() => ClientRequestsScreen}
+    />
     <Stack.Screen
       name="ClientRequestForm"
-      component={ClientRequestFormScreen}
+      getComponent={() => ClientRequestFormScreen}
     />
-    <Stack.Screen name="JobForm" component={JobFormScreen} />
-    <Stack.Screen name="JobSearch" component={JobSearchScreen} />
-    <Stack.Screen name="JobHistory" component={JobHistoryScreen} />
-    <Stack.Screen name="Plans" component={PlansScreen} />
-    <Stack.Screen name="PlanForm" component={PlanFormScreen} />
-    <Stack.Screen name="Import" component={ImportScreen} />
-    <Stack.Screen name="Buildings" component={BuildingsScreen} />
-    <Stack.Screen name="MyTable" component={MyTableScreen} />
-    <Stack.Screen name="BuildingDetail" component={BuildingDetailScreen} />
-    <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
-    <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
-    <Stack.Screen name="Faults" component={FaultsScreen} />
-    <Stack.Screen name="FaultQuoteForm" component={FaultQuoteFormScreen} />
-    <Stack.Screen name="BookEntryForm" component={BookEntryFormScreen} />
-    <Stack.Screen name="Reports" component={ReportsScreen} />
-    <Stack.Screen name="Templates" component={TemplatesScreen} />
-    <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
-    <Stack.Screen name="Users" component={UsersScreen} />
-    <Stack.Screen name="UserForm" component={UserFormScreen} />
-    <Stack.Screen name="Profile" component={ProfileScreen} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-    <Stack.Screen name="Departments" component={DepartmentsScreen} />
-    <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+    <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
+    <Stack.Screen name="JobSearch" getComponent={() => JobSearchScreen} />
+    <Stack.Screen name="JobHistory" getComponent={() => JobHistoryScreen} />
+    <Stack.Screen name="Plans" getComponent={() => PlansScreen} />
+    <Stack.Screen name="PlanForm" getComponent={() => PlanFormScreen} />
+    <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+    <Stack.Screen name="Buildings" getComponent={() => BuildingsScreen} />
+    <Stack.Screen name="MyTable" getComponent={() => MyTableScreen} />
+    <Stack.Screen
+      name="BuildingDetail"
+      getComponent={() => BuildingDetailScreen}
+    />
+    <Stack.Screen name="BuildingForm" getComponent={() => BuildingFormScreen} />
+    <Stack.Screen
+      name="EquipmentDetail"
+      getComponent={() => EquipmentDetailScreen}
+    />
+    <Stack.Screen name="Faults" getComponent={() => FaultsScreen} />
+    <Stack.Screen
+      name="FaultQuoteForm"
+      getComponent={() => FaultQuoteFormScreen}
+    />
+    <Stack.Screen
+      name="BookEntryForm"
+      getComponent={() => BookEntryFormScreen}
+    />
+    <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+    <Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+    <Stack.Screen name="TemplateForm" getComponent={() => TemplateFormScreen} />
+    <Stack.Screen name="Users" getComponent={() => UsersScreen} />
+    <Stack.Screen name="UserForm" getComponent={() => UserFormScreen} />
+    <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+    <Stack.Screen
+      name="ChangePassword"
+      getComponent={() => ChangePasswordScreen}
+    />
+    <Stack.Screen name="Departments" getComponent={() => DepartmentsScreen} />
+    <Stack.Screen
+      name="CompanySettings"
+      getComponent={() => CompanySettingsScreen}
+    />
     <Stack.Screen
       name="ScheduleRequestForm"
-      component={ScheduleRequestFormScreen}
+      getComponent={() => ScheduleRequestFormScreen}
     />
-    <Stack.Screen name="ScheduleRequest" component={ScheduleRequestScreen} />
-    <Stack.Screen name="ScheduleRequests" component={ScheduleRequestsScreen} />
-    <Stack.Screen name="ShiftForm" component={ShiftFormScreen} />
+    <Stack.Screen
+      name="ScheduleRequest"
+      getComponent={() => ScheduleRequestScreen}
+    />
+    <Stack.Screen
+      name="ScheduleRequests"
+      getComponent={() => ScheduleRequestsScreen}
+    />
+    <Stack.Screen name="ShiftForm" getComponent={() => ShiftFormScreen} />
   </>
 );

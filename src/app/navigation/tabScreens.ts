@@ -9,16 +9,17 @@ import { QuotesScreen, useWaitingQuoteCount } from '@/features/quotes';
 import { ScheduleScreen, usePendingRequestCount } from '@/features/schedule';
 import { type TabName, useUnreadNoticeCount } from '@/features/workspace';
 
-export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
-  ApprovalsTab: ApprovalsScreen,
-  NoticesTab: NoticesScreen,
-  JobsTab: JobsScreen,
-  MyJobsTab: MyJobsScreen,
-  BuildingsTab: BuildingsScreen,
-  MyTableTab: MyTableScreen,
-  ScheduleTab: ScheduleScreen,
-  QuotesTab: QuotesScreen,
-  MoreTab: MenuScreen,
+/** Functions, so that a tab's modules load when it first opens. */
+export const TAB_SCREENS: Record<TabName, () => ComponentType> = {
+  ApprovalsTab: () => ApprovalsScreen,
+  NoticesTab: () => NoticesScreen,
+  JobsTab: () => JobsScreen,
+  MyJobsTab: () => MyJobsScreen,
+  BuildingsTab: () => BuildingsScreen,
+  MyTableTab: () => MyTableScreen,
+  ScheduleTab: () => ScheduleScreen,
+  QuotesTab: () => QuotesScreen,
+  MoreTab: () => MenuScreen,
 };
 
 export function useTabBadgeCounts(): Partial<Record<TabName, number>> {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectSheet } from '@/shared/components';
@@ -5,7 +6,7 @@ import { SelectSheet } from '@/shared/components';
 import { useAssigneeOptions } from '../hooks/useAssigneeOptions';
 import type { JobAssignment } from '../hooks/useJobAssignment';
 
-export function AssigneeSheet({ assignment }: { assignment: JobAssignment }) {
+function AssigneeSelectSheet({ assignment }: { assignment: JobAssignment }) {
   const { t } = useTranslation();
   const assigneeId = assignment.job?.assigneeId;
   return (
@@ -19,4 +20,13 @@ export function AssigneeSheet({ assignment }: { assignment: JobAssignment }) {
       onSelect={assignment.assignJob}
     />
   );
+}
+
+/** Mounts on first use, because its options need every user and shift. */
+export function AssigneeSheet({ assignment }: { assignment: JobAssignment }) {
+  const [wasOpened, setWasOpened] = useState(false);
+  if (assignment.job !== null && !wasOpened) {
+    setWasOpened(true);
+  }
+  return wasOpened ? <AssigneeSelectSheet assignment={assignment} /> : null;
 }

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { memoizeSelector } from '@/shared/utils';
 
 import { countOpenJobsByBuilding } from '../utils/jobState';
 import { useVisibleJobs } from './useVisibleJobs';
 
+const selectOpenJobCounts = memoizeSelector(countOpenJobsByBuilding);
+
 /** Keyed by building ID. A building with no open job has no entry. */
 export function useOpenJobCounts(): ReadonlyMap<string, number> {
-  const jobs = useVisibleJobs();
-  return useMemo(() => countOpenJobsByBuilding(jobs), [jobs]);
+  return selectOpenJobCounts(useVisibleJobs());
 }

@@ -1,19 +1,18 @@
-import { useMemo } from 'react';
-
-import type { Job } from '@/services/api/types';
+import type { Building, Job } from '@/services/api/types';
 import { useCollection } from '@/services/workspace/hooks';
+import { memoizeSelector } from '@/shared/utils';
 
 import { excludeJobsOfArchivedBuildings } from '../utils/jobState';
+
+const selectVisibleJobs = memoizeSelector(
+  (jobs: ReadonlyMap<string, Job>, buildings: ReadonlyMap<string, Building>) =>
+    excludeJobsOfArchivedBuildings(jobs.values(), buildings),
+);
 
 /**
  * The source of every job list, without jobs of archived buildings. It is
  * unsorted, because a list shows a small part of it.
  */
 export function useVisibleJobs(): readonly Job[] {
-  const jobs = useCollection('jobs');
-  const buildings = useCollection('buildings');
-  return useMemo(
-    () => excludeJobsOfArchivedBuildings(jobs.values(), buildings),
-    [jobs, buildings],
-  );
+  return selectVisibleJobs(useCollection('jobs'), useCollection('buildings'));
 }

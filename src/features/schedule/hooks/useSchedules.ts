@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useCompanyToday } from '@/features/workspace';
 import { fetchScheduleWeek } from '@/services/api/endpoints/schedule.api';
 import { limits } from '@/services/api/generated/limits';
+import type { ScheduleRequest, Shift } from '@/services/api/types';
 import {
   useCollection,
   useCompany,
   useRemoteData,
 } from '@/services/workspace/hooks';
+import { memoizeSelector } from '@/shared/utils';
 
 import { addDaysToDate } from '../utils/localTime';
 import {
@@ -25,14 +27,19 @@ export function useUserName(): (userId: string) => string {
   );
 }
 
+const selectSchedules = memoizeSelector(
+  (
+    shifts: ReadonlyMap<string, Shift>,
+    requests: ReadonlyMap<string, ScheduleRequest>,
+    timeZone: string | undefined,
+  ) => groupSchedulesByUser(shifts.values(), requests.values(), timeZone),
+);
+
 export function useCachedSchedules(): SchedulesByUser {
   const shifts = useCollection('shifts');
   const requests = useCollection('scheduleRequests');
   const timeZone = useCompany()?.timeZone;
-  return useMemo(
-    () => groupSchedulesByUser(shifts.values(), requests.values(), timeZone),
-    [shifts, requests, timeZone],
-  );
+  return selectSchedules(shifts, requests, timeZone);
 }
 
 /**
