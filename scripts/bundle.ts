@@ -1,4 +1,5 @@
-// Builds the release bundle of each platform and compiles it to Hermes bytecode.
+// Builds the release bundle of each platform, or of those that its arguments name,
+// and compiles it to Hermes bytecode.
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './lib/paths';
@@ -6,6 +7,7 @@ import { runCommand } from './lib/runCommand';
 import { runScript, ScriptError } from './lib/runScript';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundle');
+const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_DIRECTORIES = ['dev', 'e2e', '__tests__'];
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
@@ -68,6 +70,8 @@ async function buildBundle(platform: string): Promise<void> {
 
 runScript(async () => {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  await buildBundle('android');
-  await buildBundle('ios');
+  const platforms = process.argv.slice(2);
+  for (const platform of platforms.length > 0 ? platforms : PLATFORMS) {
+    await buildBundle(platform);
+  }
 });
