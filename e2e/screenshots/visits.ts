@@ -1,17 +1,27 @@
-import { getButton, getField } from '../support/locators';
-import { createPhotoFile, drawSignature, goOffline } from '../support/phone';
-import { expect, test } from '../support/screenshotFixtures';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  pressButton,
+} from '../support/locators';
+import {
+  changePhoneSetting,
+  createPhotoFile,
+  drawSignature,
+  goOffline,
+} from '../support/phone';
+import { expect, getDemoAccount, test } from '../support/screenshotFixtures';
 import {
   addMaterial,
   addPhotos,
   addVisitJob,
   completeChecklist,
   getResult,
+  JOB_TITLE,
   openJob,
   openStep,
+  waitForPdf,
 } from '../support/visit';
-
-const PDF_RENDER_DURATION_MS = 2500;
 
 test('Visit', async ({ company, openApp, capture }) => {
   const { technician } = await addVisitJob(company);
@@ -53,9 +63,12 @@ test('Visit', async ({ company, openApp, capture }) => {
   await getButton(page, 'Sign again').scrollIntoViewIfNeeded();
   await capture('visit-act-signed');
 
+  await getField(page, "Client's remarks").fill('A');
+  await capture('visit-change-after-signing');
+  await pressButton(page, 'Keep the signature');
+
   await getButton(page, 'Generate PDF').click();
-  await expect(getButton(page, 'Share PDF')).toBeVisible();
-  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
+  await waitForPdf(page);
   await capture('visit-pdf');
   await getButton(page, 'Back').click();
 
@@ -64,4 +77,33 @@ test('Visit', async ({ company, openApp, capture }) => {
   await capture('visit-queued');
   await getButton(page, 'View visit').click();
   await capture('visit-closed');
+});
+
+test('Rework', async ({ openApp, capture }) => {
+  const page = await openApp(getDemoAccount('technician'));
+  await pressButton(page, /Replace the pump seal/);
+  await pressButton(page, 'Start rework');
+  await capture('visit-rework');
+  await changePhoneSetting(page, 'cameraDenied', true);
+  await openStep(page, 'Photos and materials');
+  await pressButton(page, 'Add photo');
+  await pressButton(page, 'Take a photo');
+  await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
+  await capture('visit-camera-denied');
+});
+
+test('A visit without a checklist', async ({ company, openApp, capture }) => {
+  const technician = await company.addUser('technician');
+  await company.addJob({
+    title: JOB_TITLE,
+    buildingId: (await company.addBuilding()).id,
+    assigneeId: technician.id,
+    season: 'summer',
+  });
+  const page = await openApp(technician);
+  await openJob(page);
+  await pressButton(page, 'Start visit');
+  await capture('visit-checklist-empty');
+  await pressButton(page, 'Continue');
+  await capture('visit-attachments-empty');
 });

@@ -51,6 +51,21 @@ export async function addVisitJob(
   return { technician, job };
 }
 
+/** Waits until the server has `count` acts of the job, and returns the latest one's visit. */
+export async function waitForVisit(
+  company: TestCompany,
+  jobId: string,
+  count = 1,
+) {
+  const { api } = company.admin;
+  const fetchActs = async () =>
+    (await readData(api.GET('/jobs/{id}', { params: { path: { id: jobId } } })))
+      .acts;
+  await expect.poll(fetchActs).toHaveLength(count);
+  const id = (await fetchActs())[count - 1]!.visitId;
+  return readData(api.GET('/visits/{id}', { params: { path: { id } } }));
+}
+
 export function getResult(page: Page, item: string, result: string): Locator {
   return page
     .getByRole('radiogroup', { name: item, exact: true })
@@ -103,4 +118,27 @@ export async function signAct(page: Page): Promise<void> {
   await drawSignature(page.getByRole('img', { name: 'Signature pad' }));
   await getButton(page, 'Done').click();
   await expect(getButton(page, 'Sign again')).toBeVisible();
+}
+
+/** Takes the default checklist from Job Detail to a signed act. */
+export async function signVisit(
+  page: Page,
+  photos: ChosenFile[] = [],
+): Promise<void> {
+  await getButton(page, 'Start visit').click();
+  await completeChecklist(page);
+  if (photos.length > 0) {
+    await openStep(page, 'Photos and materials');
+    await addPhotos(page, photos);
+  }
+  await openStep(page, 'Act');
+  await signAct(page);
+}
+
+/** Waits until the screen's PDF has been drawn. */
+export async function waitForPdf(page: Page): Promise<void> {
+  await expect(getButton(page, 'Share PDF')).toBeVisible();
+  await expect(
+    page.getByLabel('Loading').filter({ visible: true }),
+  ).toBeHidden();
 }

@@ -186,3 +186,17 @@ it('offers a technician no decision', async () => {
   expect(await screen.findByText('Waiting for approval')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
+
+it('keeps a typed reason when its sheet is closed', async () => {
+  await openReview();
+  await pressButton('Reject');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'No photo');
+  await pressButton('Close');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen(),
+  );
+
+  await pressButton('Reject');
+
+  expect(await screen.findByDisplayValue('No photo')).toBeTruthy();
+});

@@ -190,3 +190,26 @@ it('opens a draft whose job has left the cache', async () => {
     await screen.findByRole('heading', { name: 'Checklist' }),
   ).toBeTruthy();
 });
+
+describe('a visit whose job a restore removed', () => {
+  const item = buildVisitItem({ errorCode: 'not_found' });
+
+  it.each(['Correct visit', 'Discard'])('offers no %s at first', async name => {
+    await openUploads({ item, draft: DRAFT });
+
+    await screen.findByRole('button', { name: 'Share PDF' });
+
+    expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
+  });
+
+  it('is discarded with its draft after Share PDF and a confirmation', async () => {
+    await openUploads({ item, draft: DRAFT });
+    await pressButton('Share PDF');
+
+    await pressButton('Discard');
+    await screen.findByText(/check that your manager has the PDF/);
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Nothing to send')).toBeTruthy();
+  });
+});

@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { limits } from '@/services/api/generated/limits';
+
 import { createErrorResponse } from '../../support/fakeApi';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 import { buildSignedDraft } from './fixtures';
-import { getResult, openAct } from './support';
+import { getResult, getStoredDrafts, openAct, openJob } from './support';
 
 it('highlights a missing reading instead of closing', async () => {
   await openAct(buildSignedDraft({ signature: null }, { readingText: '' }));
@@ -104,4 +106,72 @@ it('reopens a refused visit for correction', async () => {
 
   await screen.findByLabelText('Seals intact');
   expect(getResult('Seals intact', 'OK')).toBeChecked();
+});
+
+it('renders another PDF for a corrected visit whose PDF was refused', async () => {
+  const { api, device } = await openAct(buildSignedDraft());
+  api.setHandler('POST /media', () => createErrorResponse(422, 'media_empty'));
+  await pressButton('Close visit');
+  await pressButton('Correct visit');
+  await pressButton('Act');
+
+  await pressButton('Close visit');
+
+  await waitFor(() => expect(device.pdf.renderPdf).toHaveBeenCalledTimes(2));
+});
+
+it('keeps the visit open when its PDF exceeds the upload limit', async () => {
+  const { api, device } = await openAct(buildSignedDraft());
+  device.files.getByteCount.mockResolvedValueOnce(limits.maxUploadBytes + 1);
+
+  await pressButton('Close visit');
+
+  expect(await screen.findByText(/PDF is too large/)).toBeOnTheScreen();
+  expect(api.getRequests('POST /media')).toEqual([]);
+});
+
+it('truncates a signer name that the input lets past its limit', async () => {
+  const { device } = await openAct(buildSignedDraft({ signature: null }));
+
+  await fillField("Signer's name", 'A'.repeat(limits.maxNameLength + 1));
+
+  await waitFor(() =>
+    expect(getStoredDrafts(device)[0].signerName).toHaveLength(
+      limits.maxNameLength,
+    ),
+  );
+});
+
+it("opens the pad on the return key of the signer's name", async () => {
+  await openAct(buildSignedDraft({ signature: null }));
+
+  fireEvent(screen.getByLabelText("Signer's name"), 'submitEditing');
+
+  expect(await screen.findByLabelText('Signature pad')).toBeOnTheScreen();
+});
+
+it('asks before Back discards a drawn signature', async () => {
+  await openAct(buildSignedDraft({ signature: null }));
+  await pressButton('Tap to sign');
+  fireEvent.press(await screen.findByLabelText('Signature pad'));
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('says on the job that a signed visit is not closed', async () => {
+  await openJob({ draft: buildSignedDraft() });
+
+  expect(await screen.findByText('Signed, not closed')).toBeOnTheScreen();
+});
+
+it('continues a signed visit at its act', async () => {
+  await openJob({ draft: buildSignedDraft() });
+
+  await pressButton('Continue visit');
+
+  expect(
+    await screen.findByRole('button', { name: 'Close visit' }),
+  ).toBeOnTheScreen();
 });

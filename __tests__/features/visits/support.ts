@@ -42,6 +42,9 @@ export async function openJob({ jobOverrides = {}, draft = undefined } = {}) {
 export async function openChecklist(draft = undefined) {
   const app = await openJob({ draft });
   await pressButton(draft ? 'Continue visit' : 'Start visit');
+  if (draft?.signature) {
+    await pressButton('Checklist');
+  }
   await screen.findByLabelText('Seals intact');
   return app;
 }

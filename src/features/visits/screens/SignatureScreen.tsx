@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { StackScreen } from '@/features/workspace';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -41,14 +41,15 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
         }
       >
         <View style={tw`flex-1 gap-3 px-4 py-3`}>
-          <View style={tw`shrink gap-3 overflow-hidden`}>
-            {draft && <VisitSummaryCard draft={draft} />}
+          {/* Only this part scrolls, on a small screen. The pad never moves. */}
+          <ScrollView style={tw`grow-0`} contentContainerStyle={tw`gap-3`}>
             <Text>
               {t('visits.signature.confirmation', {
                 name: draft?.signerName.trim(),
               })}
             </Text>
-          </View>
+            {draft && <VisitSummaryCard draft={draft} />}
+          </ScrollView>
           <View
             style={tw`h-56 overflow-hidden rounded-card border border-primary bg-paper`}
           >
