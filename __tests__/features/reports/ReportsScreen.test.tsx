@@ -111,3 +111,11 @@ it('opens Approvals from the warning about waiting acts', async () => {
     await screen.findByRole('heading', { name: 'Approvals' }),
   ).toBeOnTheScreen();
 });
+
+it('says that a report needs a connection', async () => {
+  await openReports(() =>
+    Promise.reject(new TypeError('Network request failed')),
+  );
+
+  expect(await screen.findByText('This needs a connection')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 export { CachedList } from './components/CachedList';
 export { CacheGate } from './components/CacheGate';
 export { DateTimeField } from './components/DateTimeField';
+export { LoadingPlaceholder } from './components/LoadingPlaceholder';
 export { MissingRecordScreen } from './components/MissingRecordScreen';
 export { PagedList } from './components/PagedList';
 export { QueuedPill } from './components/QueuedPill';

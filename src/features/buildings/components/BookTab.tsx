@@ -53,6 +53,7 @@ function BookEntryCard({ entry }: { entry: BookEntry }) {
 
 export function BookTab({ building, header }: BuildingTabProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isManager = useIsManager();
   const unsentItems = useUnsentItems('createBookEntry').filter(item =>
@@ -67,19 +68,24 @@ export function BookTab({ building, header }: BuildingTabProps) {
       header={
         <>
           {header}
-          {isManager && (
-            <Button
-              label={t('buildings.book.addEntry')}
-              icon="plus"
-              variant="secondary"
-              onPress={() =>
-                navigation.navigate('BookEntryForm', {
-                  buildingId: building.id,
-                })
-              }
-            />
-          )}
-          {query.data?.length ? <ShareBookButton building={building} /> : null}
+          <View style={tw`-my-1.5 flex-row flex-wrap justify-between`}>
+            {isManager && (
+              <Button
+                label={t('buildings.book.addEntry')}
+                icon="plus"
+                variant="plain"
+                style={tw`px-1`}
+                onPress={() =>
+                  navigation.navigate('BookEntryForm', {
+                    buildingId: building.id,
+                  })
+                }
+              />
+            )}
+            {query.data?.length ? (
+              <ShareBookButton building={building} />
+            ) : null}
+          </View>
         </>
       }
       query={query}

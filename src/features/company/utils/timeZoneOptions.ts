@@ -18,6 +18,8 @@ export function listTimeZoneOptions(currentName: string): SelectOption[] {
   return [
     options.find(option => option.value === currentName) ??
       createOption(currentName),
-    ...options.filter(option => option.value !== currentName),
+    ...options
+      .filter(option => option.value !== currentName)
+      .sort((first, second) => (first.value < second.value ? -1 : 1)),
   ];
 }

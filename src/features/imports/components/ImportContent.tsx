@@ -37,7 +37,7 @@ export function ImportContent({ flow }: { flow: ImportFlow }) {
   if (!previewError) {
     return (
       <View style={tw`gap-2.5`}>
-        <FileRow name={file.name} status={t('imports.checking')} />
+        <FileRow name={file.name} />
         <SkeletonList rowCount={4} />
       </View>
     );

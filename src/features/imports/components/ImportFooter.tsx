@@ -16,6 +16,9 @@ export function ImportFooter({ flow }: { flow: ImportFlow }) {
   if (result && !result.dryRun) {
     return <Button label={t('common.done')} onPress={goBack} />;
   }
+  const chooseLabel = t(
+    file ? 'imports.chooseAnotherFile' : 'imports.chooseFile',
+  );
   const action =
     result && isImportable(result)
       ? {
@@ -26,7 +29,7 @@ export function ImportFooter({ flow }: { flow: ImportFlow }) {
           onPress: flow.submit,
         }
       : {
-          label: t(file ? 'imports.chooseAnotherFile' : 'imports.chooseFile'),
+          label: flow.isChecking ? t('imports.checking') : chooseLabel,
           onPress: flow.chooseFile,
         };
   return <Button {...action} isBusy={isBusy} isDisabled={isOffline} />;

@@ -72,6 +72,7 @@ export function useImport() {
     result,
     isOffline,
     isBusy: previewRequest.isBusy || actionRequest.isBusy,
+    isChecking: previewRequest.isBusy,
     previewError: previewRequest.error,
     /** True when the file itself is the cause, so that a retry cannot help. */
     isFileRefused: previewRequest.errorCode?.startsWith('import_') ?? false,

@@ -54,7 +54,7 @@ const MENU_SECTIONS: MenuSection[] = [
       },
       {
         route: 'Departments',
-        icon: 'sitemap-outline',
+        icon: 'account-group-outline',
         tone: 'success',
         roles: MANAGER_ROLES,
       },
@@ -80,7 +80,7 @@ const MENU_SECTIONS: MenuSection[] = [
   },
   {
     name: 'account',
-    links: [{ route: 'ChangePassword', icon: 'lock-outline', tone: 'neutral' }],
+    links: [{ route: 'ChangePassword', icon: 'key-outline', tone: 'neutral' }],
   },
 ];
 

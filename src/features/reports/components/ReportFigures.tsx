@@ -26,22 +26,24 @@ function FigureCard({ name, values, caption }: FigureCardProps) {
         accessible
         role="summary"
         aria-label={`${label}: ${values.join(', ')}`}
-        style={tw`flex-row items-center gap-2.5`}
+        style={tw`gap-1.5`}
       >
-        <IconTile {...FIGURE_APPEARANCE[name]} />
-        <View style={tw`flex-1`}>
-          {values.map(value => (
-            <Text
-              key={value}
-              variant="title"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {value}
-            </Text>
-          ))}
-          <Text variant="secondary">{label}</Text>
+        <View style={tw`flex-row items-center gap-2.5`}>
+          <IconTile {...FIGURE_APPEARANCE[name]} size={32} />
+          <View style={tw`flex-1`}>
+            {values.map(value => (
+              <Text
+                key={value}
+                variant="title"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {value}
+              </Text>
+            ))}
+          </View>
         </View>
+        <Text variant="secondary">{label}</Text>
       </View>
     </Card>
   );

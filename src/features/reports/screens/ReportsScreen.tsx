@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, StackScreen } from '@/features/workspace';
-import { ErrorState, SkeletonList } from '@/shared/components';
+import { LoadingPlaceholder, StackScreen } from '@/features/workspace';
 import { useDisclosure } from '@/shared/hooks';
 
 import { DefinitionsSheet } from '../components/DefinitionsSheet';
@@ -14,11 +13,6 @@ export function ReportsScreen() {
   const definitions = useDisclosure();
   const { month, currentMonth, chooseMonth, report, error, refetch } =
     useMonthReport();
-  const placeholder = error ? (
-    <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
-  ) : (
-    <SkeletonList />
-  );
   return (
     <StackScreen
       title={t('reports.title')}
@@ -36,7 +30,11 @@ export function ReportsScreen() {
       }
     >
       {/* The key keeps one month's download from showing under another. */}
-      {report ? <ReportContent key={month} report={report} /> : placeholder}
+      {report ? (
+        <ReportContent key={month} report={report} />
+      ) : (
+        <LoadingPlaceholder error={error} onRetry={() => refetch()} />
+      )}
       <DefinitionsSheet
         isOpen={definitions.isOpen}
         onClose={definitions.close}

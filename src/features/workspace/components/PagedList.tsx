@@ -1,12 +1,12 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState, InlineMessage, SkeletonList } from '@/shared/components';
+import { InlineMessage, SkeletonList } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import { getErrorMessage } from '../utils/errorMessages';
+import { LoadingPlaceholder } from './LoadingPlaceholder';
 import { type ListProps, RefreshableList } from './RefreshableList';
 
 interface PagedListProps<Item> extends ListProps<Item> {
@@ -23,20 +23,6 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { tw } = useTheme();
 
-  function renderEmptyContent(): ReactElement | false {
-    if (query.isPending) {
-      return <SkeletonList />;
-    }
-    return query.isError ? (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => query.refetch()}
-      />
-    ) : (
-      empty
-    );
-  }
-
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
       query.fetchNextPage();
@@ -47,7 +33,16 @@ export function PagedList<Item>({
     <RefreshableList
       {...listProps}
       data={query.data ?? []}
-      empty={renderEmptyContent()}
+      empty={
+        query.isSuccess ? (
+          empty
+        ) : (
+          <LoadingPlaceholder
+            error={query.error}
+            onRetry={() => query.refetch()}
+          />
+        )
+      }
       onRefresh={() => query.refetch()}
       onEndReached={loadNextPage}
       ListFooterComponent={

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OutboxItem } from '@/services/outbox/types';
-import { ListRow, RowGroup } from '@/shared/components';
+import { ListRow, PillRow, RowGroup } from '@/shared/components';
 
 import { getErrorCodeMessage } from '../utils/errorMessages';
 import { QueuedPill } from './QueuedPill';
@@ -23,9 +23,14 @@ export function UnsentRecordRow({ item }: { item: OutboxItem }) {
             ? getErrorCodeMessage(refusalCode)
             : t(`writeActions.${item.label.action}`)
         }
-        trailing={<QueuedPill recordId={item.recordId} />}
         onPress={() => navigation.navigate('Uploads')}
-      />
+      >
+        {!refusalCode && (
+          <PillRow>
+            <QueuedPill recordId={item.recordId} />
+          </PillRow>
+        )}
+      </ListRow>
     </RowGroup>
   );
 }

@@ -78,17 +78,26 @@ export function NoResultsState({ query, onClear }: NoResultsStateProps) {
 interface ErrorStateProps {
   title?: string;
   message: string;
+  /** A missing connection is expected, so it takes the offline banner's look. */
+  isOffline?: boolean;
   onRetry(): unknown;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({
+  title,
+  message,
+  isOffline,
+  onRetry,
+}: ErrorStateProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={title ?? t('common.errorTitle')}
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={
+        title ?? t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')
+      }
       message={message}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />
