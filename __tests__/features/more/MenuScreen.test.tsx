@@ -21,10 +21,22 @@ async function openSignOutQuestion() {
 it.each([
   ['technician', ['Buildings']],
   ['propertyManager', []],
-  ['manager', ['MyTable', 'Departments', 'Templates']],
+  [
+    'manager',
+    ['MyTable', 'Plans', 'Reports', 'Import', 'Departments', 'Templates'],
+  ],
   [
     'admin',
-    ['MyTable', 'Users', 'Departments', 'Templates', 'CompanySettings'],
+    [
+      'MyTable',
+      'Plans',
+      'Reports',
+      'Import',
+      'Users',
+      'Departments',
+      'Templates',
+      'CompanySettings',
+    ],
   ],
 ])('lists the screens of a %s', async (role, roleRoutes) => {
   await openMenu({ user: buildUser({ role }) });
