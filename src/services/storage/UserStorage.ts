@@ -1,14 +1,10 @@
 import type { KeyValueStorage } from '../device/types';
+import { getOwnerKey, isPartKey, listPartKeys, splitIntoRows } from './rows';
 
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
-// Android cannot read a row above 2 MB, and a UTF-16 unit takes up to 3 bytes.
-const MAX_VALUE_BYTES = 1_900_000;
-const MAX_BYTES_PER_UNIT = 3;
-// Older Android SQLite binds at most 999 parameters.
-const MAX_KEYS_PER_CALL = 500;
 
-/** JSON values under one user's ID. */
+/** JSON values of any size under one user's ID. */
 export class UserStorage {
   private readonly userPrefix: string;
 
@@ -33,7 +29,9 @@ export class UserStorage {
 
   async listKeys(prefix: string): Promise<string[]> {
     return (await this.storage.getAllKeys())
-      .filter(key => key.startsWith(this.userPrefix + prefix))
+      .filter(
+        key => key.startsWith(this.userPrefix + prefix) && !isPartKey(key),
+      )
       .map(key => key.slice(this.userPrefix.length));
   }
 
@@ -47,47 +45,38 @@ export class UserStorage {
 
   /** Writes all of `entries` or none. */
   async write(entries: Record<string, unknown>): Promise<void> {
-    const serializedEntries = Object.entries(entries).map(([key, value]) => [
-      this.userPrefix + key,
-      serializeValue(key, value),
-    ]);
-    await this.storage.setMany(Object.fromEntries(serializedEntries));
+    const rows = Object.entries(entries).flatMap(([key, value]) =>
+      splitIntoRows(this.userPrefix + key, JSON.stringify(value)),
+    );
+    await this.storage.setMany(Object.fromEntries(rows));
   }
 
   async remove(keys: string[]): Promise<void> {
-    for (const batch of this.createKeyBatches(keys)) {
-      await this.storage.removeMany(batch);
-    }
+    const rowKeys = new Set(keys.map(key => this.userPrefix + key));
+    const partKeys = (await this.storage.getAllKeys()).filter(
+      key => isPartKey(key) && rowKeys.has(getOwnerKey(key)),
+    );
+    // Parts go last, so that an interruption leaves no value without its parts.
+    await this.storage.removeMany([...rowKeys, ...partKeys]);
   }
 
   private async readMany<Value>(keys: string[]): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
-    for (const batch of this.createKeyBatches(keys)) {
-      const entries = await this.storage.getMany(batch);
-      for (const [key, json] of Object.entries(entries)) {
-        if (json !== null) {
-          values.set(key.slice(this.userPrefix.length), JSON.parse(json));
-        }
+    const rows = await this.storage.getMany(
+      keys.map(key => this.userPrefix + key),
+    );
+    for (const [key, row] of Object.entries(rows)) {
+      if (row !== null) {
+        const partKeys = listPartKeys(key, row);
+        const json = partKeys.length > 0 ? await this.readParts(partKeys) : row;
+        values.set(key.slice(this.userPrefix.length), JSON.parse(json));
       }
     }
     return values;
   }
 
-  private createKeyBatches(keys: string[]): string[][] {
-    const batches: string[][] = [];
-    for (let index = 0; index < keys.length; index += MAX_KEYS_PER_CALL) {
-      const batch = keys.slice(index, index + MAX_KEYS_PER_CALL);
-      batches.push(batch.map(key => this.userPrefix + key));
-    }
-    return batches;
+  private async readParts(partKeys: string[]): Promise<string> {
+    const parts = await this.storage.getMany(partKeys);
+    return partKeys.map(key => parts[key]).join('');
   }
-}
-
-function serializeValue(key: string, value: unknown): string {
-  const json = JSON.stringify(value);
-  const mayExceedLimit = json.length * MAX_BYTES_PER_UNIT > MAX_VALUE_BYTES;
-  if (mayExceedLimit && new Blob([json]).size > MAX_VALUE_BYTES) {
-    throw new Error(`value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
-  }
-  return json;
 }
