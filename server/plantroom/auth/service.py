@@ -55,7 +55,8 @@ async def _lock_password(session: AsyncSession, user: User) -> bool:
     statement = select(User.password_hash).where(
         User.company_id == user.company_id, User.id == user.id
     )
-    return await session.scalar(statement.with_for_update(read=True)) == user.password_hash
+    password_hash = (await session.exec(statement.with_for_update(read=True))).one()
+    return password_hash == user.password_hash
 
 
 async def log_in(
