@@ -16,7 +16,7 @@ COMPANY_OPTIONS = [
 
 
 @pytest.fixture
-def run_command(database_url):
+def run_cli(database_url):
     def invoke_cli(*arguments, stdin=None, **variables):
         environment = {"DATABASE_URL": database_url} | variables
         return CliRunner().invoke(cli, arguments, stdin, environment, catch_exceptions=False)
@@ -25,8 +25,8 @@ def run_command(database_url):
 
 
 @pytest.fixture
-def create_company(run_command):
-    return lambda email, *options: run_command(
+def create_company(run_cli):
+    return lambda email, *options: run_cli(
         "create-company",
         *(*COMPANY_OPTIONS, "--admin-email", email, *options),
         stdin=f"{PASSWORD}\n{PASSWORD}\n",
@@ -61,37 +61,37 @@ def test_invalid_option_is_reported_by_name(create_company):
     assert "--time-zone: expected an IANA time zone name" in result.output
 
 
-def test_missing_database_url_is_reported(run_command):
-    result = run_command("migrate", DATABASE_URL=None)
+def test_missing_database_url_is_reported(run_cli):
+    result = run_cli("migrate", DATABASE_URL=None)
 
     assert (result.exit_code, result.output) == (1, "DATABASE_URL: Field required\n")
 
 
-def test_missing_database_is_reported_in_one_line(run_command, database_url):
-    result = run_command("migrate", DATABASE_URL=database_url.replace("_test_", "_none_"))
+def test_missing_database_is_reported_in_one_line(run_cli, database_url):
+    result = run_cli("migrate", DATABASE_URL=database_url.replace("_test_", "_none_"))
 
     [line] = result.output.splitlines()
     assert (result.exit_code, "correct DATABASE_URL" in line) == (1, True)
 
 
-def test_server_does_not_start_without_a_secret_key(run_command, tmp_path):
-    result = run_command("serve", SECRET_KEY=None, MEDIA_URL=str(tmp_path))
+def test_server_does_not_start_without_a_secret_key(run_cli, tmp_path):
+    result = run_cli("serve", SECRET_KEY=None, MEDIA_URL=str(tmp_path))
 
     assert result.exit_code == 1
     assert "SECRET_KEY: Field required" in result.output
 
 
-def test_reset_epoch_starts_a_full_download(run_command, admin):
+def test_reset_epoch_starts_a_full_download(run_cli, admin):
     cache = create_synced_cache(admin)
 
-    run_command("reset-epoch")
+    run_cli("reset-epoch")
 
     assert cache.fetch_page()["reset"] is True
 
 
-def test_export_writes_the_openapi_document(run_command, tmp_path):
+def test_export_writes_the_openapi_document(run_cli, tmp_path):
     path = tmp_path / "openapi.json"
 
-    run_command("export-openapi", "--output", str(path))
+    run_cli("export-openapi", "--output", str(path))
 
     assert json.loads(path.read_text()) == create_openapi_document()

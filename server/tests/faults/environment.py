@@ -8,14 +8,13 @@ from uuid import uuid4
 import psycopg
 
 from plantroom.companies import service as companies
-from plantroom.companies.schemas import CompanyCreate
 from plantroom.core.database import open_transaction
 from plantroom.migrations.runner import migrate_database
 from plantroom.settings import DatabaseSettings
-from tests.support.api import PASSWORD, ApiUser
+from tests.support.api import ApiUser
 from tests.support.deployment import Deployment
 from tests.support.processes import TIMEOUT_SECONDS
-from tests.support.workspace import Workspace, create_email
+from tests.support.workspace import Workspace, create_company_body
 
 MULTIPART_TYPE = "multipart/form-data; boundary=boundary"
 FILE_PART_HEADER = (
@@ -31,15 +30,7 @@ def run_deployment(cluster, directory):
 
 
 def create_company(deployment):
-    body = CompanyCreate(
-        name="Test Maintenance",
-        time_zone="Europe/Tallinn",
-        currency="EUR",
-        language="en",
-        admin_name="Test admin",
-        admin_email=create_email(),
-        admin_password=PASSWORD,
-    )
+    body = create_company_body()
 
     async def insert_company():
         settings = DatabaseSettings(database_url=deployment.database_url)

@@ -59,8 +59,7 @@ class Workspace:
         return get_body(self.admin.patch(path, {"version": version} | fields))
 
 
-def create_workspace(client, **fields):
-    """Create a company as `create-company` does, since the API has no route for it."""
+def create_company_body(**fields):
     values = {
         "name": "Test Maintenance",
         "timeZone": "Europe/Tallinn",
@@ -70,7 +69,12 @@ def create_workspace(client, **fields):
         "adminEmail": create_email(),
         "adminPassword": PASSWORD,
     }
-    body = CompanyCreate.model_validate(values | fields)
+    return CompanyCreate.model_validate(values | fields)
+
+
+def create_workspace(client, **fields):
+    """Create a company as `create-company` does, since the API has no route for it."""
+    body = create_company_body(**fields)
 
     async def insert_company():
         async with create_session(client.app.state.engine) as session, session.begin():
