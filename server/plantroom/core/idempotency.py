@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Field, col, select
+from sqlmodel import Field
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.core.clock import get_current_time
@@ -26,6 +26,16 @@ class IdempotencyRecord(TenantModel, table=True):
     created_at: datetime = Field(default_factory=get_current_time)
 
 
+# The update changes nothing. It makes RETURNING include an existing row.
+_CLAIM_KEY = (
+    insert(IdempotencyRecord)
+    .on_conflict_do_update(
+        index_elements=["company_id", "user_id", "key"], set_={"key": IdempotencyRecord.key}
+    )
+    .returning(IdempotencyRecord)
+)
+
+
 class AlreadyProcessedError(Exception):
     """Ends a replayed request before its route runs."""
 
@@ -42,16 +52,14 @@ async def claim_idempotency_key(
     The INSERT waits for a concurrent request with the same key. A refused request rolls its
     claim back, so the key can be used again.
     """
-    claim = IdempotencyRecord(
-        company_id=company_id, user_id=user_id, key=key, request_line=request_line
-    )
-    await session.exec(
-        insert(IdempotencyRecord).values(claim.model_dump()).on_conflict_do_nothing()
-    )
-    statement = select(IdempotencyRecord).where(
-        col(IdempotencyRecord.user_id) == user_id, col(IdempotencyRecord.key) == key
-    )
-    record = (await session.exec(statement)).one()
+    values = {
+        "company_id": company_id,
+        "user_id": user_id,
+        "key": key,
+        "request_line": request_line,
+        "created_at": get_current_time(),
+    }
+    record: IdempotencyRecord = (await session.exec(_CLAIM_KEY, params=values)).scalar_one()
     if record.request_line != request_line:
         raise ApiError(
             ErrorCode.IDEMPOTENCY_KEY_REUSED,

@@ -39,6 +39,7 @@ class Job(Synced, Versioned, Record, table=True):
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
         create_index("revision", "id"),
+        create_index("building_id", "revision"),
         create_index("window_time"),
         create_index("assignee_id", "window_time"),
         create_index("building_id", "window_time"),

@@ -1,18 +1,21 @@
 from collections.abc import Collection
+from functools import cache
 from typing import BinaryIO
 from uuid import uuid4
 
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import bindparam, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
-from plantroom.auth.actor import Actor
+from plantroom.auth.actor import Actor, create_parameter_actor
 from plantroom.errors import ApiError, ErrorCode, FieldErrorCode
 from plantroom.media.content import calculate_sha256, run_image_task, verify_content
 from plantroom.media.models import MediaFile
 from plantroom.media.storage import MediaStorage
 from plantroom.media.visibility import select_attachable_media, select_visible_media
+from plantroom.users.schemas import Role
 
 
 async def store_upload(
@@ -54,12 +57,18 @@ async def get_media_file(session: AsyncSession, *, actor: Actor, key: str) -> Me
     return media_file
 
 
+@cache
+def _select_attachable_keys(role: Role) -> SelectOfScalar[str]:
+    files = select_attachable_media(create_parameter_actor(role)).subquery()
+    return select(files.c.key).where(files.c.key.in_(bindparam("keys", expanding=True)))
+
+
 async def require_attachable_media(
     session: AsyncSession, *, actor: Actor, keys: Collection[str]
 ) -> None:
     """Raise `media_missing` for each key that `actor` has neither uploaded nor may read."""
-    statement = select_attachable_media(actor).where(col(MediaFile.key).in_(keys))
-    found_keys = {media_file.key for media_file in await session.exec(statement)}
+    parameters = vars(actor) | {"keys": list(keys)}
+    found_keys = set(await session.exec(_select_attachable_keys(actor.role), params=parameters))
     if missing_keys := sorted(set(keys) - found_keys):
         raise ApiError(
             ErrorCode.MEDIA_MISSING,

@@ -52,7 +52,6 @@ async def _require_building_equipment(
 
 
 async def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCreate) -> None:
-    session.add(visit)
     parent_key = {"company_id": visit.company_id, "visit_id": visit.id}
     for model, items in (
         (Answer, body.answers),
@@ -61,6 +60,7 @@ async def _add_visit_rows(session: AsyncSession, *, visit: Visit, body: VisitCre
     ):
         rows = [parent_key | {"position": index} | vars(item) for index, item in enumerate(items)]
         await insert_rows(session, model, rows)
+    session.add(visit)
 
 
 def _create_act(*, job: Job, visit: Visit, body: VisitCreate) -> Act:
@@ -89,6 +89,8 @@ async def _store_visit(
     media_keys = [body.act.pdf_remote_key, *(photo.remote_key for photo in body.photos)]
     await require_attachable_media(session, actor=actor, keys=media_keys)
 
+    # A query after the changes below would flush them, and update the job twice.
+    manager_ids = await get_manager_ids(session)
     building = await session.get_one(Building, (job.company_id, job.building_id))
     act = _create_act(job=job, visit=visit, body=body)
     act.conflict_reason = detect_conflict(
@@ -103,7 +105,7 @@ async def _store_visit(
         session,
         kind=NoticeKind.CONFLICT if act.conflict_reason else NoticeKind.ACT_SUBMITTED,
         actor=actor,
-        recipient_ids=await get_manager_ids(session),
+        recipient_ids=manager_ids,
         job=job,
         act=act,
     )
