@@ -104,7 +104,7 @@ test('a long act prints with intact text, repeated headers and an unsplit signat
   );
   expect(checklistPages.length).toBeGreaterThan(2);
   for (const { text } of checklistPages) {
-    expect(text).toContain('EquipmentCheckResult');
+    expect(text).toContain('EquipmentCheckResultHeatingunitHU-1');
   }
   expect(pages.reduce((sum, { imageCount }) => sum + imageCount, 0)).toBe(
     PHOTO_COUNT + 1,

@@ -41,7 +41,7 @@ td.value { font-weight: 700; }
 .photos { display: flex; margin-bottom: 8px; page-break-inside: avoid; }
 .photo {
   width: 24.1%; height: 140px; margin-right: 1.2%; border-radius: 4px;
-  object-fit: cover; background: ${colors.neutralTint};
+  object-fit: contain; background: ${colors.neutralTint};
 }
 .photo:last-child { margin-right: 0; }
 p.photo { padding: 48px 12px 0; text-align: center; }

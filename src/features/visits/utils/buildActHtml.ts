@@ -36,9 +36,18 @@ function renderTextSection(title: string, text: string): Html | false {
   );
 }
 
-function renderEquipment(answer: Answer, t: TFunction): Html {
+/** Every row names its equipment, because any row may start a page. */
+function renderEquipment(
+  answer: Answer,
+  isFirstOfGroup: boolean,
+  t: TFunction,
+): Html {
+  const name = getEquipmentName(answer, t);
   const serial = answer.equipmentSerial;
-  return markup`<p>${getEquipmentName(answer, t)}</p>
+  if (!isFirstOfGroup) {
+    return markup`<p class="muted">${name}</p>`;
+  }
+  return markup`<p><b>${name}</b></p>
     ${serial !== null && markup`<p class="serial muted">${t('visits.serial', { serial })}</p>`}`;
 }
 
@@ -53,7 +62,7 @@ function renderAnswerRow(
     t(`visits.results.${answer.result}`),
   );
   return markup`<tr>
-    <td>${isFirstOfGroup && renderEquipment(answer, t)}</td>
+    <td>${renderEquipment(answer, isFirstOfGroup, t)}</td>
     <td><p>${answer.text}</p><p class="comment text">${answer.comment}</p></td>
     <td class="value ${answer.result}">${value}</td>
   </tr>`;
