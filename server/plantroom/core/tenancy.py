@@ -15,11 +15,13 @@ IDLE_LOCK_HOLDER_TIMEOUT = "60s"
 # PostgreSQL notifies this channel with the company's ID when a write commits.
 REVISION_CHANNEL = "plantroom_revisions"
 
-# PostgreSQL estimates a page of a sync as costly enough for JIT, which only slows it down.
+# JIT only slows a page of a sync down. Under row-level security, PostgreSQL starts parallel
+# workers even for `WHERE false` on a large table, which takes longer than most requests.
 _ENTER_COMPANY = text(
     f"SELECT set_config('role', '{TENANT_ROLE}', true),"
     f" set_config('{COMPANY_SETTING}', :company_id, true),"
-    f" set_config('lock_timeout', '{LOCK_TIMEOUT}', true), set_config('jit', 'off', true)"
+    f" set_config('lock_timeout', '{LOCK_TIMEOUT}', true), set_config('jit', 'off', true),"
+    " set_config('max_parallel_workers_per_gather', '0', true)"
 )
 
 
