@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type TabName, TABS_BY_ROLE } from '@/features/workspace';
@@ -12,6 +12,8 @@ import { useTheme } from '@/theme';
 import { TAB_SCREENS, useTabBadgeCounts } from './tabScreens';
 
 const TAB_BAR_HEIGHT = 60;
+/** Below this window width, five tabs need a smaller label. */
+const NARROW_WINDOW_WIDTH = 360;
 
 const TAB_ICONS: Record<TabName, { focused: IconName; unfocused: IconName }> = {
   JobsTab: { focused: 'clipboard-text', unfocused: 'clipboard-text-outline' },
@@ -66,6 +68,7 @@ export function HomeTabs() {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { role } = useClaims();
   const badgeCounts = useTabBadgeCounts();
 
@@ -80,7 +83,10 @@ export function HomeTabs() {
             color={focused ? 'primary' : 'muted'}
             allowFontScaling={false}
             numberOfLines={1}
-            style={tw`-mx-2 max-w-20 text-[11px]`}
+            style={tw.style(
+              '-mx-2 max-w-20',
+              isNarrow ? 'text-[10px]' : 'text-[11px]',
+            )}
           >
             {children}
           </Text>

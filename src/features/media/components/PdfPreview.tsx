@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { getErrorMessage } from '@/features/workspace';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -31,20 +31,24 @@ function PdfPages({ remoteKey, label }: PdfPreviewProps) {
 
   if (content.isError) {
     return (
-      <ErrorState
-        title={t('media.pdfUnavailable')}
-        message={getErrorMessage(content.error)}
-        onRetry={() => content.refetch()}
-      />
+      <ScrollView contentContainerStyle={tw`grow`}>
+        <ErrorState
+          title={t('media.pdfUnavailable')}
+          message={getErrorMessage(content.error)}
+          onRetry={() => content.refetch()}
+        />
+      </ScrollView>
     );
   }
   if (viewStatus === 'failed') {
     return (
-      <ErrorState
-        title={t('media.pdfUnavailable')}
-        message={t('media.pdfDamaged')}
-        onRetry={() => setViewStatus('loading')}
-      />
+      <ScrollView contentContainerStyle={tw`grow`}>
+        <ErrorState
+          title={t('media.pdfUnavailable')}
+          message={t('media.pdfDamaged')}
+          onRetry={() => setViewStatus('loading')}
+        />
+      </ScrollView>
     );
   }
   return (

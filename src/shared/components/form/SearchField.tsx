@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTheme } from '@/theme';
+import { MAX_CHROME_FONT_SCALE, useTheme } from '@/theme';
 
 import { Icon, IconButton } from '../ui';
 import { Input } from './Input';
@@ -23,6 +23,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
       role="searchbox"
       label={label ?? t('common.search')}
       placeholder={label ?? t('common.search')}
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -57,7 +57,7 @@ export function InlineMessage({
         {action && (
           <Touchable
             onPress={action.onPress}
-            style={tw`-mb-2.5 justify-center self-start`}
+            style={tw`-mb-2.5 justify-center self-start py-2.5`}
           >
             <Text
               variant="label"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, type Tone, useTheme } from '@/theme';
 
@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** In points at the default text size. Below it, `trailing` moves under the text. */
+const MIN_TEXT_WIDTH = 100;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -41,18 +44,25 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const style = tw`min-h-12 flex-row items-center gap-3 py-3`;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={tw`flex-1`}>
-        <Text variant="label" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children ? <View style={tw`mt-1.5`}>{children}</View> : null}
+      <View
+        style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5`}
+      >
+        <View
+          style={[tw`shrink grow`, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+        >
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children ? <View style={tw`mt-1.5`}>{children}</View> : null}
+        </View>
+        {trailing ? <View style={tw`max-w-full`}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={tw`max-w-[45%]`}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" size={20} />}
     </>
   );

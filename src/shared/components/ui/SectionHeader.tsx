@@ -14,7 +14,9 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, color, action }: SectionHeaderProps) {
   const { tw } = useTheme();
   return (
-    <View style={tw`min-h-7 flex-row items-center justify-between gap-3`}>
+    <View
+      style={tw`min-h-7 flex-row flex-wrap content-center items-center justify-between gap-x-3`}
+    >
       <Text role="heading" variant="section" color={color} style={tw`shrink`}>
         {title}
       </Text>

@@ -17,7 +17,7 @@ export function TextButton({ label, onPress, icon }: TextButtonProps) {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={tw`-my-2.5 shrink flex-row items-center gap-1`}
+      style={tw`-my-2.5 shrink flex-row items-center gap-1 py-2.5`}
     >
       {icon && <Icon name={icon} size={18} color="primary" />}
       <Text variant="label" color="primary" style={tw`shrink text-[14px]`}>
