@@ -11,7 +11,7 @@ test('Quotes', async ({ openApp, capture }) => {
   await capture('quotes-waiting');
   await page.getByRole('tab', { name: 'Decided' }).click();
   await capture('quotes-decided');
-  await page.getByRole('button', { name: 'Approved' }).first().click();
+  await page.getByRole('button', { name: 'Approved' }).last().click();
   await capture('job-detail-client');
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Waiting', exact: true }).click();

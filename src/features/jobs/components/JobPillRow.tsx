@@ -70,7 +70,9 @@ export function JobPillRow({ job, visit, hasInterval }: JobPillRowProps) {
           icon="repeat"
         />
       ) : null}
-      {job.type === 'request' && <Pill label={t('jobs.types.request')} />}
+      {job.type === 'request' && !isClientRequest && (
+        <Pill label={t('jobs.types.request')} />
+      )}
       {visit?.state === 'open' && <VisitStatePill visit={visit} />}
     </PillRow>
   );

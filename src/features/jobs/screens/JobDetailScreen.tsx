@@ -12,6 +12,7 @@ import {
   getErrorMessage,
   MissingRecordScreen,
   StackScreen,
+  useIsClient,
 } from '@/features/workspace';
 import type { Building, Job } from '@/services/api/types';
 import { useWorkspace } from '@/services/workspace/hooks';
@@ -58,6 +59,7 @@ function JobDetail({
   const { userId } = useWorkspace();
   const { actions, assignment, onAssign, error } = useJobActions(job);
   const managerAction = useManagerAction(job);
+  const isClient = useIsClient();
   const menu = useDisclosure();
   const title = t('jobs.jobWithNumber', { number: job.number });
   const hasVisitFooter =
@@ -89,6 +91,8 @@ function JobDetail({
       <Text role="heading" variant="title">
         {job.title}
       </Text>
+      {/* A client's quotes and progress push the building's row out of view. */}
+      {isClient && building && <Text color="muted">{building.name}</Text>}
       {isReassigned && (
         <InlineMessage tone="warning" message={t('jobs.detail.reassigned')} />
       )}
