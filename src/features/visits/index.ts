@@ -3,6 +3,7 @@ export { InterruptedVisitOpener } from './components/InterruptedVisitOpener';
 export { JobVisitFooter } from './components/JobVisitFooter';
 export { JobVisitSections } from './components/JobVisitSections';
 export { MaterialList } from './components/MaterialList';
+export { MissingJobScreen } from './components/MissingJobScreen';
 export { SignedVisitPill, VisitStatePill } from './components/VisitStatePill';
 export { useCorrectVisit } from './hooks/useCorrectVisit';
 export { useJobVisits } from './hooks/useJobVisits';

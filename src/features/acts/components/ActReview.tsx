@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { PdfPreview, useSharePdf } from '@/features/media';
-import { StackScreen } from '@/features/workspace';
+import { LoadingPlaceholder, StackScreen } from '@/features/workspace';
 import type { Visit } from '@/services/api/types';
-import { Segments } from '@/shared/components';
+import { IconButton, Segments } from '@/shared/components';
 import { useTheme } from '@/theme';
 
 import { useActDecision } from '../hooks/useActDecision';
@@ -17,7 +18,6 @@ import { DecisionFooter } from './DecisionFooter';
 import { ReadingWarnings } from './ReadingWarnings';
 import { ReasonSheet } from './ReasonSheet';
 import { VisitPhotos } from './VisitPhotos';
-import { VisitPlaceholder } from './VisitPlaceholder';
 import { VisitResults } from './VisitResults';
 
 const SECTIONS = ['pdf', 'results', 'photos'] as const;
@@ -30,6 +30,7 @@ interface ActReviewProps {
 export function ActReview({ act, visitQuery }: ActReviewProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const navigation = useNavigation();
   const sharePdf = useSharePdf();
   const decision = useActDecision(act);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('pdf');
@@ -80,12 +81,29 @@ export function ActReview({ act, visitQuery }: ActReviewProps) {
           (visitQuery.data ? (
             <VisitSection visit={visitQuery.data} />
           ) : (
-            <VisitPlaceholder query={visitQuery} />
+            <LoadingPlaceholder
+              error={visitQuery.error}
+              onRetry={() => visitQuery.refetch()}
+            />
           ))}
       </ScrollView>
       {section === 'pdf' && (
         <View style={tw`flex-1 px-1`}>
           <PdfPreview remoteKey={act.pdfRemoteKey} label={documentTitle} />
+          <View
+            style={tw`absolute bottom-3 right-5 rounded-full border border-border bg-surface`}
+          >
+            <IconButton
+              icon="arrow-expand"
+              label={t('media.fullScreen')}
+              onPress={() =>
+                navigation.navigate('PdfDocument', {
+                  remoteKey: act.pdfRemoteKey,
+                  title: documentTitle,
+                })
+              }
+            />
+          </View>
         </View>
       )}
       <ReasonSheet decision={decision} />

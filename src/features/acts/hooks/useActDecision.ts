@@ -82,8 +82,7 @@ export function useActDecision(act: ActListing) {
 
     handleSheetClose(): void {
       sheet.close();
-      // The reason stays, because a stray tap beside the sheet closes it too.
-      form.clearErrors();
+      form.reset();
       if (isSubmittedRef.current) {
         isSubmittedRef.current = false;
         leaveScreen();

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/features/workspace';
+import { LoadingPlaceholder, StackScreen } from '@/features/workspace';
 import { RecordGoneState } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { ActReview } from '../components/ActReview';
-import { VisitPlaceholder } from '../components/VisitPlaceholder';
 import { useActReview } from '../hooks/useActReview';
 
 export function ActReviewScreen({ route }: ScreenProps<'ActReview'>) {
@@ -16,7 +15,14 @@ export function ActReviewScreen({ route }: ScreenProps<'ActReview'>) {
   }
   return (
     <StackScreen title={t('acts.title')}>
-      {isGone ? <RecordGoneState /> : <VisitPlaceholder query={visitQuery} />}
+      {isGone ? (
+        <RecordGoneState />
+      ) : (
+        <LoadingPlaceholder
+          error={visitQuery.error}
+          onRetry={() => visitQuery.refetch()}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -6,11 +6,11 @@ import {
   type JobVisit,
   JobVisitFooter,
   JobVisitSections,
+  MissingJobScreen,
 } from '@/features/visits';
 import {
   CacheGate,
   getErrorMessage,
-  MissingRecordScreen,
   StackScreen,
   useIsClient,
 } from '@/features/workspace';
@@ -138,7 +138,7 @@ export function JobDetailScreen({
     return <JobDetail job={job} sections={renderSections(job)} {...detail} />;
   }
   if (isGone) {
-    return <MissingRecordScreen title={t('jobs.types.job')} />;
+    return <MissingJobScreen jobId={route.params.jobId} />;
   }
   return (
     <StackScreen title={t('jobs.types.job')}>

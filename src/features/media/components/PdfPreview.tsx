@@ -29,24 +29,20 @@ function PdfPages({ remoteKey, label }: PdfPreviewProps) {
     gcTime: 0,
   });
 
-  if (content.isError) {
+  if (content.isError || viewStatus === 'failed') {
     return (
+      // The parent may be shorter than the message.
       <ScrollView contentContainerStyle={tw`grow`}>
         <ErrorState
           title={t('media.pdfUnavailable')}
-          message={getErrorMessage(content.error)}
-          onRetry={() => content.refetch()}
-        />
-      </ScrollView>
-    );
-  }
-  if (viewStatus === 'failed') {
-    return (
-      <ScrollView contentContainerStyle={tw`grow`}>
-        <ErrorState
-          title={t('media.pdfUnavailable')}
-          message={t('media.pdfDamaged')}
-          onRetry={() => setViewStatus('loading')}
+          message={
+            content.isError
+              ? getErrorMessage(content.error)
+              : t('media.pdfDamaged')
+          }
+          onRetry={() =>
+            content.isError ? content.refetch() : setViewStatus('loading')
+          }
         />
       </ScrollView>
     );

@@ -15,6 +15,7 @@ import {
   IconTile,
   InlineMessage,
   Pill,
+  PillRow,
   ProgressBar,
   Text,
 } from '@/shared/components';
@@ -88,23 +89,19 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
       <View style={tw`flex-row items-center gap-3`}>
         <IconTile {...APPEARANCES[state]} />
         <View style={tw`flex-1`}>
-          <View
-            style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}
-          >
-            <Text variant="label" style={tw`shrink`}>
-              {item.label.subject}
-            </Text>
-            <Pill
-              label={t(`uploads.states.${state}`)}
-              tone={APPEARANCES[state].tone}
-            />
-          </View>
-          <Text variant="secondary">
+          <Text variant="label">{item.label.subject}</Text>
+          <Text variant="secondary" style={tw`mb-1.5`}>
             {joinDetails(
               t(`writeActions.${item.label.action}`),
               format.formatDateTime(item.delivery?.sentAt ?? item.createdAt),
             )}
           </Text>
+          <PillRow>
+            <Pill
+              label={t(`uploads.states.${state}`)}
+              tone={APPEARANCES[state].tone}
+            />
+          </PillRow>
         </View>
       </View>
       {item.state === 'queued' && <QueuedItemDetails item={item} />}
