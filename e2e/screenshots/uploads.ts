@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { refuseRequests } from '../support/forcedStates';
+import { refuseRequests, removeCachedRecords } from '../support/forcedStates';
 import { getButton, getVisibleText, pressButton } from '../support/locators';
 import { goOffline, goOnline } from '../support/phone';
 import { expect, test } from '../support/screenshotFixtures';
@@ -33,13 +33,15 @@ async function returnToMyJobs(
 test('Visits in Uploads', async ({ company, openApp, capture }) => {
   const technician = await company.addUser('technician');
   const building = await company.addBuilding();
+  const jobIds: string[] = [];
   for (const title of JOB_TITLES) {
-    await company.addJob({
+    const job = await company.addJob({
       title,
       buildingId: building.id,
       assigneeId: technician.id,
       season: 'summer',
     });
+    jobIds.push(job.id);
   }
   const [closedTitle = '', signedTitle = '', openTitle = ''] = JOB_TITLES;
   const page = await openApp(technician);
@@ -80,4 +82,10 @@ test('Visits in Uploads', async ({ company, openApp, capture }) => {
   await pressButton(page, 'Retry');
   await expect(getVisibleText(page, 'Recently sent')).toBeVisible();
   await capture('uploads-sent');
+
+  await refuseRequests(page, /\/api\/jobs\/[^/]+$/, 404, { code: 'not_found' });
+  await removeCachedRecords(page, 'jobs', jobIds.slice(0, 1));
+  await pressButton(page, 'Back');
+  await expect(getVisibleText(page, 'Your visit was sent')).toBeVisible();
+  await capture('visit-sent-job-gone');
 });
