@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Job } from '@/services/api/types';
 import { Text } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { useTheme } from '@/theme';
+
+/** In points at the default text size. A date with a year wraps. */
+const MAX_WIDTH = 76;
 
 interface JobTimeColumnProps {
   job: Job;
@@ -14,10 +17,11 @@ interface JobTimeColumnProps {
 export function JobTimeColumn({ job, hasDate }: JobTimeColumnProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatShortDate, formatTime } = useFormat();
   const { agreedTime, deadline } = job;
   return (
-    <View style={tw`min-w-[58px] max-w-[30%]`}>
+    <View style={[tw`min-w-[58px]`, { maxWidth: MAX_WIDTH * fontScale }]}>
       {agreedTime && hasDate && (
         <>
           <Text variant="label">{formatShortDate(agreedTime)}</Text>

@@ -10,7 +10,7 @@ import {
 } from '@/features/visits';
 import {
   CacheGate,
-  getErrorMessage,
+  LoadingPlaceholder,
   StackScreen,
   useIsClient,
 } from '@/features/workspace';
@@ -20,9 +20,7 @@ import {
   ActionMenu,
   Button,
   Card,
-  ErrorState,
   InlineMessage,
-  SkeletonList,
   Text,
 } from '@/shared/components';
 import { useDisclosure } from '@/shared/hooks';
@@ -143,11 +141,7 @@ export function JobDetailScreen({
   return (
     <StackScreen title={t('jobs.types.job')}>
       <CacheGate>
-        {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={retry} />
-        ) : (
-          <SkeletonList />
-        )}
+        <LoadingPlaceholder error={error} onRetry={retry} />
       </CacheGate>
     </StackScreen>
   );

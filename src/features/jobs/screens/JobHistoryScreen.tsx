@@ -52,7 +52,7 @@ export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>) {
       title={t('jobs.history.title')}
       subHeader={
         job && (
-          <Text variant="secondary" style={tw`-mt-2 text-center`}>
+          <Text variant="secondary" style={tw`text-center`}>
             {joinDetails(
               t('jobs.jobWithNumber', { number: job.number }),
               job.title,

@@ -68,5 +68,3 @@ export function useWeekSchedules(
     refetch,
   };
 }
-
-export type WeekSchedules = ReturnType<typeof useWeekSchedules>;

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CachedList, TabScreen, useUnsentItems } from '@/features/workspace';
+import {
+  CachedList,
+  LoadingPlaceholder,
+  TabScreen,
+  useUnsentItems,
+} from '@/features/workspace';
 import { NoResultsState } from '@/shared/components';
 
 import { ApprovalSheet } from '../components/ApprovalSheet';
@@ -9,7 +14,6 @@ import { CopyResultSheet } from '../components/CopyResultSheet';
 import { DaySheet } from '../components/DaySheet';
 import { ScheduleListItem } from '../components/ScheduleListItem';
 import { ScheduleToolbar } from '../components/ScheduleToolbar';
-import { WeekPlaceholder } from '../components/WeekPlaceholder';
 import { useScheduleScreen } from '../hooks/useScheduleScreen';
 
 export function ScheduleScreen() {
@@ -51,7 +55,10 @@ export function ScheduleScreen() {
               onClear={() => screen.setQuery('')}
             />
           ) : (
-            <WeekPlaceholder {...screen.weekSchedules} />
+            <LoadingPlaceholder
+              error={screen.weekSchedules.error}
+              onRetry={() => screen.weekSchedules.refetch()}
+            />
           )
         }
       />

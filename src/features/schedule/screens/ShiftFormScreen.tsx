@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DateTimeField,
+  LoadingPlaceholder,
   StackScreen,
   useQueuedChanges,
 } from '@/features/workspace';
@@ -9,7 +10,6 @@ import { Button, RecordGoneState, SelectField } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { HoursFields } from '../components/HoursFields';
-import { WeekPlaceholder } from '../components/WeekPlaceholder';
 import { useCachedSchedules, useWeekSchedules } from '../hooks/useSchedules';
 import { type ShiftFormOptions, useShiftForm } from '../hooks/useShiftForm';
 import { getWeekStart } from '../utils/localTime';
@@ -70,7 +70,14 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
   if (!schedules || (shiftId && !shift)) {
     return (
       <StackScreen title={title}>
-        {schedules ? <RecordGoneState /> : <WeekPlaceholder {...week} />}
+        {schedules ? (
+          <RecordGoneState />
+        ) : (
+          <LoadingPlaceholder
+            error={week.error}
+            onRetry={() => week.refetch()}
+          />
+        )}
       </StackScreen>
     );
   }

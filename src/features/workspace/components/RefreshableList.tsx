@@ -58,7 +58,12 @@ export function RefreshableList<Item>({
       {...listProps}
       ListHeaderComponent={
         header || unsentItems.length > 0 ? (
-          <View style={tw.style('gap-2.5 pb-2.5', isContinuous && 'pt-2.5')}>
+          <View
+            style={tw.style(
+              'gap-2.5 pb-2.5',
+              isContinuous && 'border-x border-border bg-surface px-2.5 pt-2.5',
+            )}
+          >
             {header}
             {unsentItems.map(item => (
               <UnsentRecordRow key={item.id} item={item} />
