@@ -12,6 +12,7 @@ export function findLayoutDefects(): string[] {
   /** Returns the axis on which `element` leaves a container that does not scroll. */
   function findOverflowAxis(element: Element, isText: boolean): string | null {
     const box = element.getBoundingClientRect();
+    const hasNegativeMargin = getComputedStyle(element).margin.includes('-');
     let checksX = true;
     let checksY = true;
     for (
@@ -26,10 +27,10 @@ export function findLayoutDefects(): string[] {
       if (bounds.width === 0 || bounds.height === 0) {
         continue;
       }
-      // Controls overlap their parents on purpose, to enlarge the touch target.
+      // A control or a negative margin overlaps a transparent parent on purpose.
       const isBoundary =
         style.overflow !== 'visible' ||
-        (isText && parent === element.parentElement) ||
+        (isText && !hasNegativeMargin && parent === element.parentElement) ||
         style.backgroundColor !== 'rgba(0, 0, 0, 0)';
       const overflowX = Math.max(
         bounds.left - box.left,

@@ -5,4 +5,5 @@ export {
   type TextVariant,
   typography,
 } from './typography';
+export { useHasLargeText } from './useHasLargeText';
 export { type Theme, useTheme } from './useTheme';

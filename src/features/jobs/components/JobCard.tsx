@@ -8,7 +8,7 @@ import type { Job } from '@/services/api/types';
 import { useRecord } from '@/services/workspace/hooks';
 import { Card, Icon, Text, Touchable } from '@/shared/components';
 import { joinDetails } from '@/shared/utils';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 import { isJobAwaitingWork, isJobUnassigned } from '../utils/jobState';
 import { AssignButton, AssigneeName } from './JobCardAssignee';
@@ -45,6 +45,7 @@ export const JobCard = memo(function JobCardContent({
 }: JobCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const building = useRecord('buildings', job.buildingId) ?? visit?.building;
   const isCheckbox = isSelected !== undefined;
@@ -74,7 +75,11 @@ export const JobCard = memo(function JobCardContent({
             ? onToggle?.(job.id)
             : navigation.navigate('JobDetail', { jobId: job.id })
         }
-        style={tw.style('flex-row gap-3 p-3.5', isAssignable && 'pb-2')}
+        style={tw.style(
+          'flex-row gap-3 p-3.5',
+          hasLargeText && 'flex-wrap gap-y-1',
+          isAssignable && 'pb-2',
+        )}
       >
         <JobTimeColumn job={job} hasDate={hasDate} />
         <View style={tw`flex-1`}>
@@ -107,7 +112,12 @@ export const JobCard = memo(function JobCardContent({
       </Touchable>
       {/* A screen reader cannot reach a button inside another button. */}
       {isAssignable && (
-        <View style={[footerStyle, tw`pb-3.5 pl-[84px] pr-3.5`]}>
+        <View
+          style={[
+            footerStyle,
+            tw.style('px-3.5 pb-3.5', !hasLargeText && 'pl-[84px]'),
+          ]}
+        >
           <AssignButton jobTitle={job.title} onPress={() => onAssign(job)} />
           {pills}
         </View>

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Job } from '@/services/api/types';
 import { Text } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 /** In points at the default text size. A date with a year wraps. */
 const MAX_WIDTH = 76;
@@ -17,6 +17,7 @@ interface JobTimeColumnProps {
 export function JobTimeColumn({ job, hasDate }: JobTimeColumnProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const { formatShortDate, formatTime } = useFormat();
   const { agreedTime, deadline } = job;

@@ -1,13 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MAX_CHROME_FONT_SCALE, useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 /** Gives its children equal widths, and stacks them at large text sizes. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const { tw } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_CHROME_FONT_SCALE) {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
     return <View style={tw`gap-2`}>{children}</View>;
   }
   return (
