@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/shared/components';
-import { useFormat } from '@/shared/hooks';
+import type { Formatter } from '@/shared/utils';
 import { MAX_CHROME_FONT_SCALE, useTheme } from '@/theme';
 
 import { ENTRY_APPEARANCE, getShiftAppearance } from '../utils/appearance';
@@ -19,6 +19,8 @@ interface GridCellProps {
   userName: string;
   schedule: UserSchedule;
   date: string;
+  /** The row's, because `useFormat` would start a timer in each cell. */
+  format: Formatter;
   /** Whether an empty cell can be pressed. */
   canAdd: boolean;
   onPress(isEmpty: boolean): void;
@@ -28,12 +30,12 @@ export function GridCell({
   userName,
   schedule,
   date,
+  format,
   canAdd,
   onPress,
 }: GridCellProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const format = useFormat();
   const holiday = findHoliday(schedule, date, date);
   const shifts = filterShiftsByDates(schedule, date, date);
   const isEmpty = !holiday && shifts.length === 0;

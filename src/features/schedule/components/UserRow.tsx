@@ -6,6 +6,7 @@ import { useIsManager } from '@/features/workspace';
 import type { User } from '@/services/api/types';
 import { useWorkspace } from '@/services/workspace/hooks';
 import { Text } from '@/shared/components';
+import { useFormat } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
 import type { CellSelection } from '../hooks/useScheduleScreen';
@@ -33,6 +34,7 @@ export const UserRow = memo(function UserRowContent({
 }: UserRowProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const format = useFormat();
   const isManager = useIsManager();
   const isViewer = useWorkspace().userId === user.id;
   const shortName = abbreviateName(user.fullName);
@@ -64,6 +66,7 @@ export const UserRow = memo(function UserRowContent({
             userName={user.fullName}
             schedule={schedule}
             date={date}
+            format={format}
             canAdd={isViewer || (isManager && isActiveStaff(user))}
             onPress={isEmpty =>
               onSelectCell({ userId: user.id, date }, isEmpty)
