@@ -149,7 +149,7 @@ def test_client_receives_no_internal_building_field(workspace, property_manager)
 
     (building,) = download_records(property_manager)["buildings"].values()
 
-    assert set(building) == {"id", "name", "address", "archived", "equipment"}
+    assert set(building) == {"id", "name", "address", "archived", "equipment", "openFaults"}
 
 
 def test_client_receives_no_unapproved_act(workspace, property_manager, technician, building, job):
