@@ -72,6 +72,23 @@ it.each([
   expect(await screen.findByText(job.title)).toBeOnTheScreen();
 });
 
+it('lists a draft before the jobs that have a season', async () => {
+  await renderJobs(manager, [
+    buildTodayJob({
+      title: 'Season job',
+      agreedTime: null,
+      season: 'summer',
+      deadline: '2099-08-31',
+    }),
+    buildTodayJob({ title: 'Draft job', agreedTime: null, status: 'draft' }),
+  ]);
+
+  await pressButton('2 jobs without a time');
+
+  const titles = await screen.findAllByText(/^(Season|Draft) job$/);
+  expect(titles[0]).toHaveTextContent('Draft job');
+});
+
 it('assigns a job from its row', async () => {
   const job = buildTodayJob({ assigneeId: null, version: 4 });
   const { api } = await renderJobs(manager, [job]);

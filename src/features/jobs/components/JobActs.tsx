@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ACT_STATUS_TONES } from '@/features/workspace';
 import type { ActSummary } from '@/services/api/types';
 import { useCollection } from '@/services/workspace/hooks';
-import { ListRow, Pill, RowGroup, SectionHeader } from '@/shared/components';
+import {
+  ListRow,
+  Pill,
+  PillRow,
+  RowGroup,
+  SectionHeader,
+} from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
 
@@ -29,16 +35,17 @@ export function JobActs({ acts }: { acts: readonly ActSummary[] }) {
               formatDateTime(act.closedAt),
               users.get(act.technicianId)?.fullName,
             )}
-            trailing={
+            onPress={() =>
+              navigation.navigate('ActReview', { visitId: act.visitId })
+            }
+          >
+            <PillRow>
               <Pill
                 label={t(`acts.statuses.${act.status}`)}
                 tone={ACT_STATUS_TONES[act.status]}
               />
-            }
-            onPress={() =>
-              navigation.navigate('ActReview', { visitId: act.visitId })
-            }
-          />
+            </PillRow>
+          </ListRow>
         ))}
       </RowGroup>
     </>

@@ -5,7 +5,7 @@ import { useCollection } from '@/services/workspace/hooks';
 
 import { filterJobs, type JobListParams } from '../utils/jobFilters';
 import { buildJobItem } from '../utils/jobSections';
-import { sortJobs } from '../utils/jobState';
+import { moveDraftsFirst, sortJobs } from '../utils/jobState';
 import { useJobSearch } from './useJobSearch';
 import { useJobSelection } from './useJobSelection';
 import { useToday } from './useToday';
@@ -18,7 +18,7 @@ export function useJobList(params: JobListParams) {
   const buildings = useCollection('buildings');
   const today = useToday();
   const jobs = useMemo(
-    () => sortJobs(filterJobs(visibleJobs, params, today)),
+    () => moveDraftsFirst(sortJobs(filterJobs(visibleJobs, params, today))),
     [visibleJobs, params, today],
   );
   const { query, setQuery, matchingJobs } = useJobSearch(jobs);

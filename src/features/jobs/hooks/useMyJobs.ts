@@ -53,5 +53,14 @@ export function useMyJobs() {
   }
 
   const isSearching = searchField.isOpen;
-  return { today, items, counts, query, setQuery, isSearching, toggleSearch };
+  return {
+    today,
+    items,
+    hasJobs: jobs.length > 0,
+    counts,
+    query,
+    setQuery,
+    isSearching,
+    toggleSearch,
+  };
 }

@@ -43,6 +43,24 @@ export function JobsScreen() {
     navigation.navigate('JobList', { filter });
   }
 
+  const headerCounts = [
+    {
+      label: t('common.time.today'),
+      count: counts.today,
+      onPress: () => setPeriod({ kind: 'today' }),
+    },
+    {
+      label: t('jobs.counts.unassigned'),
+      count: counts.unassigned,
+      onPress: () => openList('unassigned'),
+    },
+    {
+      label: t('jobs.counts.conflict', { count: counts.conflict }),
+      count: counts.conflict,
+      onPress: () => openList('conflict'),
+    },
+  ];
+
   return (
     <TabScreen
       title={t('workspace.tabs.JobsTab')}
@@ -51,23 +69,7 @@ export function JobsScreen() {
         label: t('jobs.search'),
         onPress: () => navigation.navigate('JobSearch'),
       }}
-      counts={[
-        {
-          label: t('common.time.today'),
-          count: counts.today,
-          onPress: () => setPeriod({ kind: 'today' }),
-        },
-        {
-          label: t('jobs.counts.unassigned'),
-          count: counts.unassigned,
-          onPress: () => openList('unassigned'),
-        },
-        {
-          label: t('jobs.counts.conflict', { count: counts.conflict }),
-          count: counts.conflict,
-          onPress: () => openList('conflict'),
-        },
-      ]}
+      counts={hasJobs ? headerCounts : undefined}
       toolbar={
         hasJobs && <PeriodSegments period={period} onChange={setPeriod} />
       }

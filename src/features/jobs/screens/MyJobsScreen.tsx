@@ -10,8 +10,21 @@ import { useMyJobs } from '../hooks/useMyJobs';
 export function MyJobsScreen() {
   const { t } = useTranslation();
   const { formatDateHeading } = useFormat();
-  const { today, items, counts, query, setQuery, isSearching, toggleSearch } =
-    useMyJobs();
+  const {
+    today,
+    items,
+    hasJobs,
+    counts,
+    query,
+    setQuery,
+    isSearching,
+    toggleSearch,
+  } = useMyJobs();
+  const headerCounts = [
+    { label: t('common.time.today'), count: counts.today },
+    { label: t('jobs.counts.overdue'), count: counts.overdue },
+    { label: t('jobs.periods.thisWeek'), count: counts.thisWeek },
+  ];
   return (
     <TabScreen
       title={t('workspace.tabs.MyJobsTab')}
@@ -21,11 +34,7 @@ export function MyJobsScreen() {
         label: t(isSearching ? 'jobs.closeSearch' : 'jobs.search'),
         onPress: toggleSearch,
       }}
-      counts={[
-        { label: t('common.time.today'), count: counts.today },
-        { label: t('jobs.counts.overdue'), count: counts.overdue },
-        { label: t('jobs.periods.thisWeek'), count: counts.thisWeek },
-      ]}
+      counts={hasJobs ? headerCounts : undefined}
       toolbar={
         isSearching && (
           <SearchField

@@ -65,6 +65,14 @@ export function sortJobs(jobs: readonly Job[]): Job[] {
     .map(({ job }) => job);
 }
 
+/** Drafts, such as new client requests, await planning. Each group keeps its order. */
+export function moveDraftsFirst(jobs: readonly Job[]): Job[] {
+  return [
+    ...jobs.filter(job => job.status === 'draft'),
+    ...jobs.filter(job => job.status !== 'draft'),
+  ];
+}
+
 export function countOpenJobsByBuilding(
   jobs: readonly Job[],
 ): Map<string, number> {
