@@ -22,7 +22,13 @@ export function JobTimeColumn({ job, hasDate }: JobTimeColumnProps) {
   const { formatShortDate, formatTime } = useFormat();
   const { agreedTime, deadline } = job;
   return (
-    <View style={[tw`min-w-[58px]`, { maxWidth: MAX_WIDTH * fontScale }]}>
+    <View
+      style={
+        hasLargeText
+          ? tw`w-full flex-row flex-wrap items-baseline gap-x-2`
+          : [tw`min-w-[58px]`, { maxWidth: MAX_WIDTH * fontScale }]
+      }
+    >
       {agreedTime && hasDate && (
         <>
           <Text variant="label">{formatShortDate(agreedTime)}</Text>

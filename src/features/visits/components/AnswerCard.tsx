@@ -7,7 +7,7 @@ import { findOpenFault, OpenFaultNote } from '@/features/faults';
 import { PhotoGrid } from '@/features/media';
 import type { DraftAnswer } from '@/services/drafts/types';
 import { Card, Text, TextButton } from '@/shared/components';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
 import { useEditDraft } from '../hooks/useEditDraft';
@@ -33,6 +33,7 @@ export const AnswerCard = memo(function AnswerCardContent({
 }: AnswerCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const editDraft = useEditDraft(visitId);
   const answer = useDraftValue(visitId, draft => draft.answers[answerIndex]);
   const openFault = useDraftValue(
@@ -58,8 +59,14 @@ export const AnswerCard = memo(function AnswerCardContent({
       hasError={highlightsIncomplete && !isAnswerComplete(answer)}
       style={tw`gap-2`}
     >
-      <View style={tw`min-h-7 flex-row items-center gap-3`}>
-        <Text variant="label" style={tw`flex-1`}>
+      <View
+        style={
+          hasLargeText
+            ? tw`items-start gap-2`
+            : tw`min-h-7 flex-row items-center gap-3`
+        }
+      >
+        <Text variant="label" style={hasLargeText ? tw`w-full` : tw`flex-1`}>
           {answer.text}
         </Text>
         {!showsComment && (

@@ -18,7 +18,7 @@ export function EquipmentHeader({ equipment, trailing }: EquipmentHeaderProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row items-center gap-3 pt-1`}>
+    <View style={tw`flex-row flex-wrap items-center gap-x-3 pt-1`}>
       <IconTile {...EQUIPMENT_KIND_APPEARANCE[equipment.equipmentKind]} />
       <View style={tw`flex-1`}>
         <Text role="heading" variant="rowTitle">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DraftAnswer, VisitDraft } from '@/services/drafts/types';
 import { Pill, TextButton } from '@/shared/components';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 import { useDraftValue } from '../hooks/useDraft';
 import { useEditDraft } from '../hooks/useEditDraft';
@@ -20,6 +20,7 @@ interface EquipmentProgressProps {
 export function EquipmentProgress({ visitId, row }: EquipmentProgressProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const editDraft = useEditDraft(visitId);
   const endIndex = row.answerIndex + row.answerCount;
   const getAnswers = (draft: VisitDraft): DraftAnswer[] =>
@@ -36,7 +37,10 @@ export function EquipmentProgress({ visitId, row }: EquipmentProgressProps) {
       equipment={row.equipment}
       trailing={
         <View
-          style={tw`min-h-12 max-w-[50%] flex-row flex-wrap content-center items-center justify-end gap-3`}
+          style={tw.style(
+            'min-h-12 flex-row flex-wrap content-center items-center justify-end gap-3',
+            hasLargeText ? 'w-full' : 'max-w-[50%]',
+          )}
         >
           {hasUnanswered && (
             <TextButton
