@@ -38,11 +38,11 @@ async function reassignJob(
   const colleague = await company.addUser('technician', {
     fullName: 'Elena Saar',
   });
-  const { version } = (await fetchJob(company, id)) as Job;
+  const { version } = await fetchJob(company, id);
   await readData(
     company.admin.api.PATCH('/jobs/{id}', {
       params: { path: { id } },
-      body: { version, assigneeId: colleague.id },
+      body: { version: version!, assigneeId: colleague.id },
     }),
   );
   return colleague;
