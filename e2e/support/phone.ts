@@ -1,7 +1,6 @@
 // Operates the simulated phone: its network, pickers and notifications.
 import type { Locator, Page } from '@playwright/test';
 import { format } from 'date-fns/format';
-import type { PushPayload } from '@/services/device/types';
 import type { PhoneSetting } from '../../dev/phoneSettings';
 import type {} from '../../dev/previewControls';
 
@@ -111,16 +110,6 @@ export async function pickDateTime(page: Page, value: Date): Promise<void> {
     await input.fill(format(value, isDate ? 'yyyy-MM-dd' : 'HH:mm'));
   }
   await picker.getByRole('button', { name: 'Done' }).click();
-}
-
-export async function deliverPush(
-  page: Page,
-  payload: PushPayload,
-): Promise<void> {
-  await page.evaluate(
-    message => window.previewControls.deliverPush(message),
-    payload,
-  );
 }
 
 /** Locates the tappable banner of the latest notification. */

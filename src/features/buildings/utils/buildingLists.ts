@@ -17,7 +17,7 @@ function isLinked(building: Building, { userId, role }: Viewer): boolean {
 
 /** A property manager has no other list, so theirs ends with the archived ones. */
 export function selectMyBuildings(
-  buildings: Building[],
+  buildings: readonly Building[],
   viewer: Viewer,
 ): Building[] {
   const linkedBuildings = buildings.filter(building =>
