@@ -45,7 +45,8 @@ async function confirmCancellation() {
 }
 
 async function reassignJob(name: RegExp) {
-  await pressButton('Assignee');
+  await pressButton('More actions');
+  await pressButton('Reassign');
   await chooseOption(name);
   await waitFor(() =>
     expect(screen.queryByRole('radio', { name })).not.toBeOnTheScreen(),
