@@ -23,7 +23,7 @@ def test_job_is_found(workspace, admin, building, text):
     assert search_ids(admin, text=text) == [job["id"]]
 
 
-@pytest.mark.parametrize("text", ["%", "_", "\\", "％", "pohja boiler", "9" * 30, "²²²"])
+@pytest.mark.parametrize("text", ["%", "_", "\\", "\uff05", "pohja boiler", "9" * 30, "²²²"])
 def test_text_is_literal_and_every_word_must_match(admin, job, text):
     assert search_ids(admin, text=text) == []
 
