@@ -4,6 +4,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from plantroom.auth.actor import Actor
+from plantroom.buildings.models import Building
 from plantroom.core.pagination import Cursor
 from plantroom.core.records import get_record
 from plantroom.dispatch.schemas import JobPage, JobSearchQuery
@@ -37,7 +38,8 @@ def _parse_number(text: str) -> int | None:
 
 async def search_jobs(session: AsyncSession, *, actor: Actor, query: JobSearchQuery) -> JobPage:
     """The job whose number is `query.text` leads the first page, in addition to `query.limit`."""
-    statement = select_visible_jobs(actor)
+    archived_ids = select(Building.id).where(col(Building.archived))
+    statement = select_visible_jobs(actor).where(col(Job.building_id).not_in(archived_ids))
     if query.assignee_id:
         users = select_visible_users(actor)
         await get_record(session, users, query.assignee_id, field="assigneeId")

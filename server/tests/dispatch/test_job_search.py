@@ -44,6 +44,13 @@ def test_search_follows_a_renamed_building_and_job(workspace, admin, building, j
     assert search_ids(admin, text="linden boiler") == [job["id"]]
 
 
+@pytest.mark.parametrize("text", ["", "monthly", "1"])
+def test_job_of_an_archived_building_is_not_found(admin, building, job, text):
+    get_body(admin.post(f"/buildings/{building['id']}/archive"))
+
+    assert search_ids(admin, text=text) == []
+
+
 def test_assignee_filter_omits_other_jobs(workspace, admin, technician, job):
     workspace.create_job()
 

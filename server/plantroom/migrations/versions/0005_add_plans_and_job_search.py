@@ -63,6 +63,7 @@ BEGIN
     RETURN QUERY EXECUTE
         'SELECT number FROM jobs'
         ' WHERE company_id = $1 AND ($2 IS NULL OR assignee_id = $2) AND number < $3'
+        ' AND building_id NOT IN (SELECT id FROM buildings WHERE company_id = $1 AND archived)'
         || conditions || ' ORDER BY number DESC LIMIT $4'
     USING current_setting('plantroom.company_id')::uuid, assignee, below, row_count;
 END $$;

@@ -90,7 +90,6 @@ export const JobCard = memo(function JobCardContent({
                 hasNumber && t('jobs.jobWithNumber', { number: job.number }),
                 building.name,
                 !hasNumber && building.address,
-                building.archived && t('jobs.detail.archived'),
               )}
             </Text>
           )}

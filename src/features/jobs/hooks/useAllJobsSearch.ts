@@ -11,12 +11,13 @@ import { useDebouncedValue } from '@/shared/hooks';
 
 import { searchCachedJobs } from '../utils/jobSearch';
 import { useJobSelection } from './useJobSelection';
+import { useVisibleJobs } from './useVisibleJobs';
 
 const SEARCH_DELAY_MS = 300;
 
 /** Shows matches from the cache until, or unless, the server answers. */
 export function useAllJobsSearch() {
-  const jobs = useCollection('jobs');
+  const jobs = useVisibleJobs();
   const buildings = useCollection('buildings');
   const { isOffline } = useSyncStatus();
   const [query, setQuery] = useState('');
@@ -25,7 +26,7 @@ export function useAllJobsSearch() {
   const debouncedText = useDebouncedValue(text, SEARCH_DELAY_MS);
 
   const cachedJobs = useMemo(
-    () => searchCachedJobs(jobs.values(), buildings, { text, assigneeId }),
+    () => searchCachedJobs(jobs, buildings, { text, assigneeId }),
     [jobs, buildings, text, assigneeId],
   );
   // `isOffline` is part of the key, so that a reconnection repeats the search.
