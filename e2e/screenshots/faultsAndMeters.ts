@@ -47,8 +47,9 @@ test('A fault and a warning on site', async ({ openApp, capture }) => {
     .getByRole('button', { name: /Heating unit inspection.*Birch/ })
     .click();
   await page.getByRole('button', { name: /^Drip at/ }).scrollIntoViewIfNeeded();
-  await goOffline(page);
   await capture('faults-job');
+  // After the capture, which leaves the fault's photo time to download.
+  await goOffline(page);
   await page.getByRole('button', { name: /^(Start|Continue) visit$/ }).click();
   await getField(page, 'Reading: Primary supply').fill('7');
   await expect(page.getByText('Check this reading')).toBeVisible();

@@ -54,6 +54,8 @@ export const test = base.extend<TestFixtures, { companyCli: CompanyCli }>({
       await page.goto('/');
       if (account) {
         await submitSignInForm(page, account);
+        // Sign-in has a tab list of its own, for the language.
+        await expect(page.locator('input[type=password]')).toHaveCount(0);
         await expect(page.getByRole('tablist').first()).toBeVisible();
       }
       return page;

@@ -6,7 +6,7 @@ import { buildActSummary, buildJob, buildUser } from '../../support/factories';
 
 function listKeys(role, acts) {
   const user = buildUser({ role });
-  const records = { users: [user], jobs: [buildJob({ acts })] };
+  const records = { users: [user], buildings: [], jobs: [buildJob({ acts })] };
   const cache = {
     getRecords: name =>
       new Map(records[name].map(record => [record.id, record])),
