@@ -43,6 +43,30 @@ it('reports offline when the server cannot be reached', async () => {
   });
 });
 
+it('stays offline when a sync succeeds after the network was lost', async () => {
+  const { sync } = phone.workspace;
+  phone.api.setHandler('GET /sync', () => {
+    sync.reportNetworkLoss();
+    return buildSyncPage({});
+  });
+
+  await sync.run();
+
+  expect(sync.status.getValue()).toMatchObject({
+    isOffline: true,
+    error: null,
+  });
+});
+
+it('clears offline after a sync that began after the network loss', async () => {
+  const { sync } = phone.workspace;
+  sync.reportNetworkLoss();
+
+  await syncPages({});
+
+  expect(sync.status.getValue().isOffline).toBe(false);
+});
+
 it('removes the records that a page names', async () => {
   await syncPages({ changes: { jobs: [] }, removedIds: { jobs: [oldJob.id] } });
 

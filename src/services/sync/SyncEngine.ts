@@ -40,6 +40,8 @@ export class SyncEngine {
   private failureCount = 0;
   private cancelRetry: CancelTimer | null = null;
   private isStopped = false;
+  /** True if the network was lost after the latest sync began. */
+  private hasLostNetwork = false;
 
   constructor(private readonly options: SyncEngineOptions) {}
 
@@ -60,6 +62,12 @@ export class SyncEngine {
     this.cancelRetry?.();
   }
 
+  /** Sets `isOffline`. Only a sync that begins after this call can clear it. */
+  reportNetworkLoss(): void {
+    this.hasLostNetwork = true;
+    this.updateStatus({ isOffline: true });
+  }
+
   /** Publishes `changes` together with the cache's current position. */
   updateStatus(changes: Partial<SyncStatus>): void {
     const { position } = this.options.cache;
@@ -76,13 +84,20 @@ export class SyncEngine {
       return;
     }
     this.cancelRetry?.();
+    this.hasLostNetwork = false;
     this.updateStatus({ isSyncing: true });
     try {
       await this.options.onSynced(await this.downloadChanges());
       this.failureCount = 0;
-      this.updateStatus({ isSyncing: false, isOffline: false, error: null });
+      this.updateStatus({
+        isSyncing: false,
+        isOffline: this.hasLostNetwork,
+        error: null,
+      });
     } catch (error) {
-      const isOffline = error instanceof ApiError && error.isConnectionFailure;
+      const isOffline =
+        this.hasLostNetwork ||
+        (error instanceof ApiError && error.isConnectionFailure);
       this.updateStatus({ isSyncing: false, isOffline, error });
       this.scheduleRetry();
     }

@@ -55,7 +55,7 @@ function useRefreshTriggers(
     let wasConnected = true;
     const unsubscribe = connectivity.subscribe(isConnected => {
       if (!isConnected) {
-        workspace.sync.updateStatus({ isOffline: true });
+        workspace.sync.reportNetworkLoss();
       } else if (!wasConnected) {
         refresh();
       }
