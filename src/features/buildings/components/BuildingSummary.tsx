@@ -55,7 +55,7 @@ export function BuildingSummary({ building }: { building: Building }) {
             <Touchable
               aria-label={openJobsLabel}
               onPress={openJobList}
-              style={tw`-my-3 justify-center`}
+              style={tw`-my-3 justify-center py-3`}
             >
               <Pill
                 label={openJobsLabel}

@@ -18,7 +18,7 @@ export function OpenFaultsLink({ building }: { building: Building }) {
         onPress={() =>
           navigation.navigate('Faults', { buildingId: building.id })
         }
-        style={tw`-my-3 justify-center self-start`}
+        style={tw`-my-3 justify-center self-start py-3`}
       >
         <Pill label={label} tone="danger" icon="alert-outline" />
       </Touchable>

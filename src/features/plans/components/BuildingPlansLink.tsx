@@ -29,7 +29,7 @@ export function BuildingPlansLink({ building }: { building: Building }) {
           buildingId: building.id,
         })
       }
-      style={tw`-my-3 justify-center`}
+      style={tw`-my-3 justify-center py-3`}
     >
       <Pill label={label} tone="primary" icon="repeat" />
     </Touchable>

@@ -1,6 +1,6 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { formatInterval } from '@/features/jobs';
 import { DateTimeField, useCompanyToday } from '@/features/workspace';
@@ -18,6 +18,10 @@ import {
 
 const PREVIEW_DATE_COUNT = 3;
 
+/** In points at the default text size. A row wraps when both cells do not fit. */
+const FIRST_CELL_WIDTH = 150;
+const SECOND_CELL_WIDTH = 125;
+
 export function RecurrenceFields({
   control,
 }: {
@@ -25,6 +29,7 @@ export function RecurrenceFields({
 }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatDate } = useFormat();
   const today = useCompanyToday();
   const [startDate, countText, intervalUnit] = useWatch({
@@ -33,11 +38,15 @@ export function RecurrenceFields({
   });
   const intervalCount = parseIntervalCount(countText);
   const rowStyle = tw`flex-row flex-wrap gap-2.5`;
-  const cellStyle = tw`min-w-32 flex-1`;
+  const getCellStyle = (width: number): ViewStyle => ({
+    flexBasis: width * fontScale,
+    flexGrow: 1,
+    flexShrink: 1,
+  });
   return (
     <>
       <View style={rowStyle}>
-        <View style={cellStyle}>
+        <View style={getCellStyle(FIRST_CELL_WIDTH)}>
           <DateTimeField
             control={control}
             name="startDate"
@@ -45,7 +54,7 @@ export function RecurrenceFields({
             label={t('plans.form.startDate')}
           />
         </View>
-        <View style={cellStyle}>
+        <View style={getCellStyle(SECOND_CELL_WIDTH)}>
           <DateTimeField
             control={control}
             name="localTime"
@@ -55,7 +64,7 @@ export function RecurrenceFields({
         </View>
       </View>
       <View style={rowStyle}>
-        <View style={cellStyle}>
+        <View style={getCellStyle(FIRST_CELL_WIDTH)}>
           <TextField
             control={control}
             name="intervalCount"
@@ -65,7 +74,7 @@ export function RecurrenceFields({
             selectTextOnFocus
           />
         </View>
-        <View style={cellStyle}>
+        <View style={getCellStyle(SECOND_CELL_WIDTH)}>
           <PickerField
             control={control}
             name="intervalUnit"

@@ -50,7 +50,7 @@ export function AccountActions({ user }: { user: User }) {
         <ListRow
           icon="key-outline"
           title={t('users.password.setTitle')}
-          subtitle={t('users.password.setHint')}
+          subtitle={user.hasPassword ? t('users.password.setHint') : null}
           onPress={passwordSheet.open}
         />
       </RowGroup>

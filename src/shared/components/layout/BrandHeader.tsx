@@ -21,7 +21,7 @@ export interface BrandHeaderAction extends IconAction {
 interface BrandHeaderProps {
   title: string;
   subtitle: string;
-  /** The name whose initials fill the tile. */
+  /** The name whose initials fill the tile. If empty, the tile shows the logo. */
   ownerName: string;
   actions: BrandHeaderAction[];
   counts?: CountTileProps[];
@@ -44,14 +44,18 @@ export function BrandHeader({
       <View style={tw`gap-3 px-4 pb-4 pt-3`}>
         <View style={tw`flex-row items-center gap-1`}>
           <View aria-hidden style={tw.style(TILE_CLASSES)}>
-            <Text
-              variant="label"
-              color="onHeader"
-              allowFontScaling={false}
-              style={tw`font-bold`}
-            >
-              {getInitials(ownerName)}
-            </Text>
+            {ownerName ? (
+              <Text
+                variant="label"
+                color="onHeader"
+                allowFontScaling={false}
+                style={tw`font-bold`}
+              >
+                {getInitials(ownerName)}
+              </Text>
+            ) : (
+              <Icon name="pipe-valve" color="onHeader" />
+            )}
           </View>
           <View style={tw`ml-2 flex-1`}>
             <Text

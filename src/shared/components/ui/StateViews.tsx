@@ -29,7 +29,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { tw } = useTheme();
   return (
-    <View style={tw`grow items-center justify-center px-6 py-12`}>
+    <View style={tw`grow items-center justify-center px-6 py-4`}>
       <IconTile icon={icon} tone={tone} size={80} />
       <Text
         role="heading"
