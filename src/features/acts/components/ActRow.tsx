@@ -30,7 +30,7 @@ function ActStatePill({ act }: { act: ActListing }) {
     );
   }
   return act.conflictReason ? (
-    <Pill label={t('jobs.conflict')} tone="danger" icon="call-split" />
+    <Pill label={t('jobs.conflict')} tone="danger" icon="alert-outline" />
   ) : null;
 }
 

@@ -34,7 +34,7 @@ export function ActStatusMessage({ act }: { act: ActSummary }) {
     const reason = t(`acts.conflictReasons.${act.conflictReason}`);
     return (
       <InlineMessage
-        icon="call-split"
+        icon="alert-outline"
         title={t('jobs.conflict')}
         message={isManager ? `${reason} ${t('acts.conflictOptions')}` : reason}
       />

@@ -19,6 +19,10 @@ export function ActSummaryCard({ act }: { act: ActListing }) {
   const navigation = useNavigation();
   const technician = useRecord('users', act.technicianId);
   const job = useRecord('jobs', act.jobId);
+  // No-break spaces keep each number on the same line as its unit.
+  const duration = format
+    .formatDuration(act.startedAt, act.closedAt)
+    .replace(/ /g, '\u00a0');
   return (
     <Card
       accessibilityHint={job && t('acts.openJob')}
@@ -30,11 +34,7 @@ export function ActSummaryCard({ act }: { act: ActListing }) {
       <View style={tw`flex-1`}>
         <Text variant="rowTitle">{act.jobTitle}</Text>
         <Text variant="secondary" style={tw`mb-2`}>
-          {joinDetails(
-            act.buildingName,
-            technician?.fullName,
-            format.formatDuration(act.startedAt, act.closedAt),
-          )}
+          {joinDetails(act.buildingName, technician?.fullName, duration)}
         </Text>
         <PillRow>
           <ActCountPills act={act} />

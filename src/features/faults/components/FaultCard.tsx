@@ -80,6 +80,7 @@ export function FaultCard({ building, fault }: FaultCardProps) {
           <Button
             label={t('faults.createQuote')}
             variant="secondary"
+            style={tw`px-2`}
             onPress={() =>
               navigation.navigate('FaultQuoteForm', {
                 buildingId: building.id,

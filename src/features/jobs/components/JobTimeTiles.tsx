@@ -5,7 +5,7 @@ import type { Job } from '@/services/api/types';
 import { Card, Text } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
 import { joinDetails } from '@/shared/utils';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 interface TimeTileProps {
   label: string;
@@ -15,8 +15,9 @@ interface TimeTileProps {
 
 function TimeTile({ label, value, placeholder }: TimeTileProps) {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
-    <Card accessible style={tw`flex-1 py-3`}>
+    <Card accessible style={tw.style('py-3', !hasLargeText && 'flex-1')}>
       <Text variant="secondary">{label}</Text>
       <Text variant="label" color={value ? 'foreground' : 'muted'}>
         {value ?? placeholder}
@@ -29,8 +30,9 @@ export function JobTimeTiles({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatDate, formatDateTime } = useFormat();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw.style('gap-2', !hasLargeText && 'flex-row')}>
       <TimeTile
         label={t('jobs.fields.agreedTime')}
         value={job.agreedTime && formatDateTime(job.agreedTime)}

@@ -16,8 +16,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
-// Clears the tab bar and the bottom action bar.
-const TOAST_BOTTOM_OFFSET = 84;
+// Clears the tab bar with a `Fab` above it, and the bottom action bar.
+const TOAST_BOTTOM_OFFSET = 136;
 
 const TOAST_ICONS = {
   success: 'check-circle',
