@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useRecord } from '@/services/workspace/hooks';
 import { Card, Pill, PillRow, Text, Touchable } from '@/shared/components';
 import { useFormat } from '@/shared/hooks';
-import { useTheme } from '@/theme';
+import { useHasLargeText, useTheme } from '@/theme';
 
 import { DecisionButtons, type DecisionButtonsProps } from './DecisionButtons';
 import { QuoteStatusPill } from './QuoteStatusPill';
@@ -19,6 +19,7 @@ export const QuoteCard = memo(function QuoteCardContent({
 }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { formatDate, formatDateTime, formatMoney } = useFormat();
   const navigation = useNavigation();
   const building = useRecord('buildings', job.buildingId);
@@ -32,7 +33,9 @@ export const QuoteCard = memo(function QuoteCardContent({
         style={tw`gap-2 p-3.5`}
       >
         <View style={tw`flex-row flex-wrap items-start gap-x-3`}>
-          <View style={tw`min-w-[45%] flex-1`}>
+          <View
+            style={tw.style(hasLargeText ? 'w-full' : 'min-w-[45%] flex-1')}
+          >
             <Text variant="rowTitle">{job.title}</Text>
             {building && <Text variant="secondary">{building.name}</Text>}
           </View>

@@ -45,7 +45,7 @@ export function MonthNavigation({
       <Touchable
         aria-label={`${t('reports.chooseMonth')}: ${formatMonth(month)}`}
         onPress={sheet.open}
-        style={tw`flex-1 items-center justify-center`}
+        style={tw`flex-1 items-center justify-center py-1.5`}
       >
         <View style={tw`flex-row items-center gap-1`}>
           <Text variant="rowTitle" style={tw`shrink text-center`}>
