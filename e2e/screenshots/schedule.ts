@@ -104,6 +104,7 @@ test('Schedule of a technician', async ({ openApp, capture }) => {
   }
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('schedule-old-week-offline');
+  await page.getByText('Back to this week').click();
   await pressButton(page, 'New request');
   await pressButton(page, /^First day:/);
   await pickDateTime(page, addDays(new Date(), 43));

@@ -28,7 +28,7 @@ export function WeekNavigation({
       <Touchable
         disabled={week.isCurrent}
         onPress={week.showCurrentWeek}
-        style={tw`flex-1 items-center justify-center`}
+        style={tw`flex-1 items-center justify-center py-1.5`}
       >
         <Text variant="rowTitle" style={tw`text-center`}>
           {week.label}

@@ -27,6 +27,8 @@ export function ScheduleScreen() {
     'copyWeek',
     'createScheduleRequest',
   );
+  // Without the week's data, the FAB would cover Retry on a small screen.
+  const hasFab = !screen.isManager && Boolean(screen.weekSchedules.schedules);
   const requestAction = {
     label: t('schedule.requests.new'),
     onPress: () => navigation.navigate('ScheduleRequestForm'),
@@ -36,7 +38,7 @@ export function ScheduleScreen() {
       title={t('schedule.title')}
       subtitle={screen.onDuty.summary}
       toolbar={<ScheduleToolbar screen={screen} />}
-      fab={screen.isManager ? undefined : requestAction}
+      fab={hasFab ? requestAction : undefined}
       isScrollable={false}
     >
       <CachedList
