@@ -13,11 +13,6 @@ export function signInThroughForm(
   const observer = new MutationObserver(submitFormIfShown);
 
   function submitFormIfShown(): void {
-    if (appDocument.querySelector('[role=tablist]')) {
-      // The phone is already signed in.
-      observer.disconnect();
-      return;
-    }
     const [emailInput, passwordInput] = appDocument.querySelectorAll('input');
     if (emailInput && passwordInput?.type === 'password') {
       observer.disconnect();
@@ -26,6 +21,9 @@ export function signInThroughForm(
       passwordInput.dispatchEvent(
         new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }),
       );
+    } else if (appDocument.querySelector('[role=tablist]')) {
+      // Tabs without the form mean that the phone is already signed in.
+      observer.disconnect();
     }
   }
 
